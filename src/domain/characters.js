@@ -23,7 +23,9 @@ export const UNSPACED_SET = `${HAN_KANA_SET}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}
 export const INVISIBLE_SET =
   '\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff';
 
-export const WORD_CHARACTER = createPattern(`[${WORD_SET}]`);
+// The variation selector and the keycap are marks that end an emoji, not a word.
+export const WORD_CHARACTER = createPattern(`(?!\ufe0f|\u20e3)[${WORD_SET}]`);
+export const UNSPACED_CHARACTER = createPattern(`[${UNSPACED_SET}]`);
 export const INLINE_SPACE = /[^\S\r\n]/;
 
 /** Returns the code point that starts at `index`, or '' at the end. */

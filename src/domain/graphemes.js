@@ -11,7 +11,8 @@ const VIRAMA_SET = '\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d';
 const FLAG = '[\\u{1f1e6}-\\u{1f1ff}]{2}';
 const HANGUL_SYLLABLE = '[\u1100-\u115f]+[\uac00-\ud7a3]?';
 const JOINED_EMOJI = '\u200d\\p{Extended_Pictographic}';
-const INDIC_CONJUNCT = `[${VIRAMA_SET}]\u200d?(?=\\p{Lo})[\u0900-\u0d7f]`;
+const INDIC_CHARACTER = '[\u0904-\u0939\u0958-\u095f\u0978-\u0d7f]';
+const INDIC_CONJUNCT = `[${VIRAMA_SET}]\u200d?(?![${VIRAMA_SET}])${INDIC_CHARACTER}`;
 
 /**
  * Pattern source for one grapheme cluster. Hermes has no Intl.Segmenter, so

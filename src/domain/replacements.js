@@ -1,9 +1,8 @@
 import {
-  createPattern,
   getCharacterAt,
   getCharacterBefore,
   INLINE_SPACE,
-  UNSPACED_SET,
+  UNSPACED_CHARACTER,
   WORD_CHARACTER,
 } from './characters';
 import { allowsSpace } from './spacing';
@@ -13,12 +12,11 @@ import {
   foldTextWithIndexes,
 } from './textFolding';
 
-const UNSPACED_CHARACTER = createPattern(`[${UNSPACED_SET}]`);
-
 function continuesWord(edgeCharacter, adjacentCharacter) {
+  // WORD_CHARACTER takes milliseconds to compile, and most neighbors are ASCII.
+  const wordPattern = adjacentCharacter < '\u0080' ? /[a-z\d]/ : WORD_CHARACTER;
   return (
-    adjacentCharacter !== ' ' &&
-    WORD_CHARACTER.test(adjacentCharacter) &&
+    wordPattern.test(adjacentCharacter) &&
     !UNSPACED_CHARACTER.test(edgeCharacter + adjacentCharacter)
   );
 }
@@ -85,14 +83,14 @@ function joinAfterRemoval(left, right) {
 }
 
 function replaceMatches(text, matches) {
-  // The output, split at each empty replacement.
+  // The output, split at each run of empty replacements.
   const segments = [];
   let segment = '';
   let index = 0;
   for (const { start, end, rule } of matches) {
     segment += text.slice(index, start) + rule.replacement;
     index = end;
-    if (rule.replacement === '') {
+    if (rule.replacement === '' && (segment !== '' || start === 0)) {
       segments.push(segment);
       segment = '';
     }

@@ -22,3 +22,19 @@ export function joinAtSelection({ before, selected, after }) {
     selection: { start: before.length, end: before.length + selected.length },
   };
 }
+
+/**
+ * An input reports its cursor before or after the typed text, by platform. Only
+ * a cursor that it has reported can still be current; any other selection gives
+ * way to the end of the text until the report arrives.
+ */
+export function getSelectionAfterTyping({ selection, requestedSelection }) {
+  const isReportedCursor =
+    !requestedSelection && selection?.start === selection?.end;
+  return isReportedCursor ? selection : null;
+}
+
+/** An empty range overlaps nothing. */
+export function hasOverlap(first, second) {
+  return Math.max(first.start, second.start) < Math.min(first.end, second.end);
+}

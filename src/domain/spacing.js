@@ -9,6 +9,7 @@ import {
 } from './characters';
 import {
   CLOSING_SET,
+  EMOTICON_SOURCE,
   FULLWIDTH_SET,
   MARK_SET,
   OPENING_SET,
@@ -24,13 +25,14 @@ const ATTACHES_TO_NEXT = createPattern(
 // Longer than any match of ATTACHES_TO_NEXT, so that `^` is the real start.
 const SUFFIX_LENGTH = 5;
 
-const EMOTICON = '[:;]-?[()DP]';
 const CLOSING_QUOTE = `["'](?:$|[\\s${MARK_SET}${CLOSING_SET}])`;
 const ATTACHES_TO_PREVIOUS = createPattern(
-  `^(?!${EMOTICON})(?:$|[\\s%${MARK_SET}${CLOSING_SET}]|${CLOSING_QUOTE})`,
+  `^(?!${EMOTICON_SOURCE})(?:$|[\\s%${MARK_SET}${CLOSING_SET}]|${CLOSING_QUOTE})`,
 );
 
-const UNSPACED_CHARACTER = createPattern(`[${UNSPACED_SET}${FULLWIDTH_SET}]`);
+const UNSPACED_OR_FULLWIDTH = createPattern(
+  `[${UNSPACED_SET}${FULLWIDTH_SET}]`,
+);
 const INVISIBLE_CHARACTER = createPattern(`[${INVISIBLE_SET}]`);
 
 /**
@@ -52,7 +54,7 @@ export function getSeparator(left, right) {
     getCharacterAt(right, 0);
   const needsSpace =
     allowsSpace(visibleLeft, right) &&
-    !UNSPACED_CHARACTER.test(adjacentCharacters);
+    !UNSPACED_OR_FULLWIDTH.test(adjacentCharacters);
   return needsSpace ? ' ' : '';
 }
 

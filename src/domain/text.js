@@ -5,6 +5,7 @@ const ELLIPSIS = '…';
 
 // Code units segmented beyond a cut: more than the longest emoji sequence.
 const GRAPHEME_MARGIN = 32;
+const FLAG_LENGTH = 4;
 
 const VISIBLE_CHARACTER = createPattern(
   '[^\\s\\p{Default_Ignorable_Code_Point}]',
@@ -54,7 +55,9 @@ export function truncateStart(text, maxLength) {
   if (text.length <= maxLength) {
     return text;
   }
-  const graphemes = splitGraphemes(text.slice(-maxLength - GRAPHEME_MARGIN));
+  // A multiple of FLAG_LENGTH keeps the pairs of a final run of flags aligned.
+  const windowLength = maxLength - (maxLength % FLAG_LENGTH) + GRAPHEME_MARGIN;
+  const graphemes = splitGraphemes(text.slice(-windowLength));
   const tail = takeGraphemes(graphemes.reverse(), maxLength - ELLIPSIS.length);
   return ELLIPSIS + tail.reverse().join('').trimStart();
 }

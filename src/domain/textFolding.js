@@ -1,4 +1,16 @@
-import { splitGraphemes } from './graphemes';
+import { createPattern } from './characters';
+import { EXTENDER_SET, GRAPHEME_SOURCE } from './graphemes';
+
+// Common Latin, Greek, Cyrillic, Hebrew, Arabic, kana, Han and Hangul characters.
+// Each is one grapheme and folds to one code unit, so a run is folded at once.
+const SIMPLE_SET =
+  '!-~\u00a1-\u02ff\u0370-\u0482\u05d0-\u05ea\u0621-\u064a\u3041-\u3096\u30a1-\u30ff\u4e00-\u9fff\uac00-\ud7a3';
+const SIMPLE_RUN = `(?:[${SIMPLE_SET}]| (?!\\s))+`;
+const SIMPLE_TEXT = createPattern(`^${SIMPLE_RUN}$`);
+const SEGMENTS = createPattern(
+  `${SIMPLE_RUN}(?![${EXTENDER_SET}])|\\s+|${GRAPHEME_SOURCE}`,
+  'g',
+);
 
 function foldCharacters(text) {
   return text
@@ -29,17 +41,19 @@ export function foldTextWithIndexes(text) {
   const sourceIndexes = [0];
   let foldedText = '';
   let sourceIndex = 0;
-  let previousFold = '';
-  for (const grapheme of splitGraphemes(text)) {
-    if (!foldCache.has(grapheme)) {
-      foldCache.set(grapheme, foldCharacters(grapheme));
+  for (const segment of text.match(SEGMENTS) ?? []) {
+    if (!foldCache.has(segment)) {
+      foldCache.set(segment, {
+        fold: foldCharacters(segment),
+        isSimple: SIMPLE_TEXT.test(segment),
+      });
     }
-    const fold = foldCache.get(grapheme);
-    if (fold !== ' ' || previousFold !== ' ') {
-      foldedText += fold;
+    const { fold, isSimple } = foldCache.get(segment);
+    for (let offset = 1; isSimple && offset < segment.length; offset++) {
+      sourceIndexes[foldedText.length + offset] = sourceIndex + offset;
     }
-    previousFold = fold;
-    sourceIndex += grapheme.length;
+    foldedText += fold;
+    sourceIndex += segment.length;
     sourceIndexes[foldedText.length] = sourceIndex;
   }
   return { foldedText, sourceIndexes };

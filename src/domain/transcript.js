@@ -32,6 +32,10 @@ function escapeMaskedWords(words) {
   return words.replace(/\*{2,}/g, run => ASTERISK_OPERATOR.repeat(run.length));
 }
 
+function hasWords(text) {
+  return trimLeading(text, PUNCTUATION_OR_SPACE) !== '';
+}
+
 function isAtLineStart(before) {
   const index = skipBackward(before, before.length, ENCLOSING_OR_SPACE);
   return index === 0 || before.includes('\n', index);
@@ -41,7 +45,7 @@ function adjustCase(words, { before, selected }, locale) {
   if (endsSentence(before)) {
     return applySentenceStartCase(words, locale);
   }
-  if (!isAtLineStart(before)) {
+  if (!isAtLineStart(before) && !words.startsWith('\n')) {
     return applyMidSentenceCase(words, locale);
   }
   return hasInitialCapital(selected)
@@ -85,9 +89,7 @@ function dropRepeatedPunctuation(words, { before, after }) {
     before.endsWith(firstCharacter);
   const repeatsEnd =
     PUNCTUATION_OR_SPACE.test(lastCharacter) && after.startsWith(lastCharacter);
-  return words
-    .slice(repeatsStart ? 1 : 0, repeatsEnd ? -1 : words.length)
-    .trim();
+  return words.slice(repeatsStart ? 1 : 0, repeatsEnd ? -1 : words.length);
 }
 
 /** Fits the case and punctuation of `transcript` to the text around it. */
@@ -95,9 +97,16 @@ function adjustTranscript({ transcript, context, locale, isSingleLine }) {
   if (isBlank(transcript)) {
     return '';
   }
-  let words = escapeMaskedWords(transcript.trim());
-  // A period without words was dictated, not added by the recognizer.
-  if (words.length > 1 && (isSingleLine || !allowsFinalPeriod(context))) {
+  // A line break at either end was dictated ("new line").
+  const padding = isSingleLine ? /\s/ : INLINE_SPACE;
+  let words = escapeMaskedWords(
+    trimLeading(trimTrailing(transcript, padding), padding),
+  );
+  // Punctuation without words was dictated, not added by the recognizer.
+  if (!hasWords(words)) {
+    return words;
+  }
+  if (isSingleLine || !allowsFinalPeriod(context)) {
     words = dropFinalPeriod(words);
   }
   words = dropConflictingMarks(words, context.after);
@@ -110,7 +119,7 @@ function isErasedByRules({ text, appliedRules }) {
   return (
     appliedRules.length > 0 &&
     appliedRules.every(rule => rule.replacement === '') &&
-    trimLeading(text, PUNCTUATION_OR_SPACE) === ''
+    !hasWords(text)
   );
 }
 

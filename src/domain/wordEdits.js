@@ -4,6 +4,7 @@ import {
   skipForward,
   trimLeading,
   trimTrailing,
+  UNSPACED_CHARACTER,
 } from './characters';
 import {
   applyMidSentenceCase,
@@ -16,9 +17,10 @@ import { PLACEHOLDER } from './placeholders';
 import {
   ENCLOSING_OR_SPACE,
   endsSentence,
-  endsWithAbbreviation,
+  includeAbbreviationPeriod,
   MARK,
   PUNCTUATION_OR_SPACE,
+  splitFinalMarks,
 } from './punctuation';
 import { getScriptMarks } from './scriptMarks';
 import { createCursor, joinAtSelection, splitAtSelection } from './selection';
@@ -35,7 +37,10 @@ const SPACED_MARKS = /^[^\S\r\n][?!;:]+(?!\S)/;
 export function trimPunctuation(text, range) {
   const words = text.slice(range.start, range.end);
   const startOffset = skipForward(words, 0, PUNCTUATION_OR_SPACE);
-  const endOffset = skipBackward(words, words.length, PUNCTUATION_OR_SPACE);
+  const endOffset = includeAbbreviationPeriod(
+    words,
+    skipBackward(words, words.length, PUNCTUATION_OR_SPACE),
+  );
   return startOffset < endOffset
     ? { start: range.start + startOffset, end: range.start + endOffset }
     : range;
@@ -43,15 +48,20 @@ export function trimPunctuation(text, range) {
 
 /** Removes the selection and leaves at most one space in its position. */
 export function deleteWords({ text, selection }) {
-  const { before, after } = splitAtSelection(text, selection);
+  const { before, selected, after } = splitAtSelection(text, selection);
   const left = trimTrailing(before, INLINE_SPACE);
   const right = trimLeading(after, INLINE_SPACE);
   const leftSpace = before.charAt(left.length);
   const rightSpace = right === after ? '' : after[0];
+  // Spaces on both sides keep one even before a mark: French "viens ?".
   const isInsideLine = /\S\S/.test(left.slice(-1) + right.charAt(0));
   const keepsSpace =
     leftSpace && rightSpace ? isInsideLine : allowsSpace(left, right);
-  const separator = keepsSpace ? rightSpace || leftSpace : '';
+  // A word of an unspaced script can be all that separates two spaced words.
+  const newSpace = UNSPACED_CHARACTER.test(selected)
+    ? getSeparator(left, right)
+    : '';
+  const separator = keepsSpace ? rightSpace || leftSpace || newSpace : '';
   return {
     text: left + separator + right,
     selection: createCursor(left.length),
@@ -74,9 +84,10 @@ export function deletePreviousWord({ text, selection }) {
   }
   const { start, end } =
     ranges.filter(range => range.start < cursorIndex).pop() ?? ranges[0];
+  // Line breaks after the last word are deleted with it.
   return deleteWords({
     text,
-    selection: { start, end: Math.max(end, cursorIndex) },
+    selection: { start, end: cursorIndex === text.length ? cursorIndex : end },
   });
 }
 
@@ -97,22 +108,6 @@ function splitAfterMarks(text, selection) {
     before,
     selected: selected + after.slice(0, markLength),
     after: after.slice(markLength),
-  };
-}
-
-/** Splits `(today?)` into the stem `(today`, the marks `?` and the suffix `)`. */
-function splitFinalMarks(words) {
-  const end = skipBackward(words, words.length, ENCLOSING_OR_SPACE);
-  const start = skipBackward(words, end, MARK);
-  const hasAbbreviation = endsWithAbbreviation(words.slice(0, start + 1));
-  const stemEnd = hasAbbreviation ? start + 1 : start;
-  if (stemEnd >= end) {
-    return { stem: words, marks: '', suffix: '' };
-  }
-  return {
-    stem: words.slice(0, stemEnd).trimEnd(),
-    marks: words.slice(stemEnd, end),
-    suffix: words.slice(end),
   };
 }
 
