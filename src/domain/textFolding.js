@@ -1,10 +1,11 @@
 import { createPattern } from './characters';
 import { EXTENDER_SET, GRAPHEME_SOURCE } from './graphemes';
 
-// Common Latin, Greek, Cyrillic, Hebrew, Arabic, kana, Han and Hangul characters.
-// Each is one grapheme and folds to one code unit, so a run is folded at once.
+// Common Latin, Greek, Cyrillic, Hebrew, Arabic, Devanagari, Thai, kana, Han and
+// Hangul characters. Each is one grapheme and folds to one code unit, so a run
+// is folded at once.
 const SIMPLE_SET =
-  '!-~\u00a1-\u02ff\u0370-\u0482\u05d0-\u05ea\u0621-\u064a\u3041-\u3096\u30a1-\u30ff\u4e00-\u9fff\uac00-\ud7a3';
+  '!-~\u00a1-\u02ff\u0370-\u0482\u05d0-\u05ea\u0621-\u064a\u0904-\u0939\u0e01-\u0e30\u0e32\u0e40-\u0e46\u3041-\u3096\u30a1-\u30ff\u4e00-\u9fff\uac00-\ud7a3';
 const SIMPLE_RUN = `(?:[${SIMPLE_SET}]| (?!\\s))+`;
 const SIMPLE_TEXT = createPattern(`^${SIMPLE_RUN}$`);
 const SEGMENTS = createPattern(
@@ -12,7 +13,12 @@ const SEGMENTS = createPattern(
   'g',
 );
 
+const NON_ASCII_OR_SPACE_RUN = /[^ -~]| {2}/;
+
 function foldCharacters(text) {
+  if (!NON_ASCII_OR_SPACE_RUN.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .toLowerCase()
     .normalize('NFC')
