@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { RingedIcon } from './Rings';
+
+/** Fills the screen when there is nothing to list. `action` is Button props. */
+export function EmptyState({ icon, color, title, body, action }) {
+  const { isVeryShort } = useBreakpoints();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {!isVeryShort && <RingedIcon icon={icon} color={color} />}
+      <AppText
+        role="heading"
+        variant="title"
+        style={[styles.text, styles.title]}
+      >
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" style={styles.text}>
+        {body}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xxl,
+  },
+  text: { maxWidth: '100%', textAlign: 'center' },
+  title: { marginTop: SPACING.sm },
+  action: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.sm },
+});

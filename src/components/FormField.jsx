@@ -1,0 +1,31 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DictationField } from './dictation/DictationField';
+import { LengthCounter } from './LengthCounter';
+
+/** Binds a text `Field` to the form value `name` and translates its error. */
+export function FormField({
+  control,
+  name,
+  counterLimit,
+  Field = DictationField,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
+  return (
+    <Field
+      {...fieldProps}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      counter={
+        counterLimit && (
+          <LengthCounter length={field.value.length} maxLength={counterLimit} />
+        )
+      }
+      error={error && t(`validation.${error.code}`, { count: error.count })}
+    />
+  );
+}

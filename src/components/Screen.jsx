@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../context/ThemeContext';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { SPACING, TARGET_SIZE } from '../theme/metrics';
+import { AppText } from './AppText';
+import { BrandMark } from './BrandMark';
+import { IconButton } from './Button';
+
+/** A header over content that stays clear of the keyboard. */
+export function Screen({
+  title,
+  hasBackButton = false,
+  isHeaderHidden = false,
+  headerAction,
+  onMagicTap,
+  children,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { isVeryNarrow } = useBreakpoints();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onMagicTap={onMagicTap}
+      style={styles.screen}
+    >
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        {!isHeaderHidden && (
+          <View style={styles.headerRow}>
+            {hasBackButton ? (
+              <IconButton
+                label={t('common.back')}
+                icon={ChevronLeft}
+                iconProps={{ size: 28, color: 'onSurface' }}
+                // The focus check keeps a double tap from leaving two screens.
+                onPress={() => navigation.isFocused() && navigation.goBack()}
+                style={styles.backButton}
+              />
+            ) : (
+              <BrandMark />
+            )}
+            {!(isVeryNarrow && headerAction) && (
+              <AppText
+                role="heading"
+                variant={isVeryNarrow ? 'strong' : 'title'}
+                style={headerAction ? styles.shortTitle : styles.title}
+              >
+                {title}
+              </AppText>
+            )}
+            {headerAction}
+          </View>
+        )}
+      </View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = colors =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    header: {
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderBottomWidth: 1,
+    },
+    headerRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: SPACING.md,
+      minHeight: TARGET_SIZE.minimum + SPACING.lg,
+      paddingHorizontal: SPACING.lg,
+    },
+    backButton: { marginHorizontal: -SPACING.md + 2 },
+    title: { flex: 1 },
+    shortTitle: { marginEnd: 'auto' },
+  });

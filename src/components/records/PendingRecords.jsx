@@ -1,0 +1,22 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../EmptyState';
+import { LoadingState } from '../LoadingState';
+
+/** Stands in for the records of a store whose `status` is loading or error. */
+export function PendingRecords({ status, onRetry }) {
+  const { t } = useTranslation();
+  if (status === 'loading') {
+    return <LoadingState />;
+  }
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      color="error"
+      title={t('storage.readFailedTitle')}
+      body={t('storage.readFailedBody')}
+      action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../../context/StoresContext';
+import { useListAnimation } from '../../hooks/useListAnimation';
+import { useWriteFailureToast } from '../../hooks/useWriteFailureToast';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { NoSearchResult } from '../NoSearchResult';
+import { Notice } from '../Notice';
+import { Overlay } from '../overlays/Overlay';
+import { PendingRecords } from './PendingRecords';
+import { RecordCard } from './RecordCard';
+import { RecordMenu } from './RecordMenu';
+
+/**
+ * The list of a record store with all its states, row menus and Add button.
+ * `namespace` is the record type's translation group. `Content` renders a row
+ * from `{ record, onEdit }`. `visibleRecords` narrows the list to a search result.
+ */
+export function RecordList({
+  store,
+  namespace,
+  icon,
+  editorRoute,
+  Content,
+  introduction,
+  visibleRecords,
+  getExtraActions,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { toastStore } = useStores();
+  const showWriteFailure = useWriteFailureToast();
+  const { status, records, unreadableCount } = useStore(store);
+  const [menu, setMenu] = useState(null);
+  useListAnimation(store);
+
+  const editRecord = useCallback(
+    record => navigation.navigate(editorRoute, { record }),
+    [navigation, editorRoute],
+  );
+  const renderItem = useCallback(
+    ({ item }) => (
+      <RecordCard
+        record={item}
+        Content={Content}
+        onEdit={editRecord}
+        onOpenMenu={setMenu}
+      />
+    ),
+    [Content, editRecord],
+  );
+  const deleteRecord = ({ id }) =>
+    store
+      .deleteRecord(id)
+      .then(
+        () => toastStore.showToast(t(`${namespace}.deleted`)),
+        showWriteFailure,
+      );
+  const closeMenu = () => setMenu(null);
+
+  if (status !== 'ready') {
+    return <PendingRecords status={status} onRetry={store.loadRecords} />;
+  }
+
+  const addAction = {
+    label: t(`${namespace}.add`),
+    icon: Plus,
+    onPress: () => navigation.navigate(editorRoute),
+  };
+  const header = (introduction || unreadableCount > 0) && (
+    <ListHeader introduction={introduction} unreadableCount={unreadableCount} />
+  );
+  const isEmpty = records.length === 0 && unreadableCount === 0;
+  const hasNoMatch = records.length > 0 && visibleRecords?.length === 0;
+  return (
+    <>
+      {isEmpty && (
+        <EmptyState
+          icon={icon}
+          title={t(`${namespace}.emptyTitle`)}
+          body={t(`${namespace}.emptyBody`)}
+          action={addAction}
+        />
+      )}
+      {hasNoMatch && <NoSearchResult />}
+      {!isEmpty && !hasNoMatch && (
+        <FlatList
+          data={visibleRecords ?? records}
+          renderItem={renderItem}
+          ListHeaderComponent={header || null}
+          initialNumToRender={7}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {!isEmpty && <Button {...addAction} style={styles.addButton} />}
+      <Overlay isDialog={menu?.isConfirmingDelete} onClose={closeMenu}>
+        {menu && (
+          <RecordMenu
+            {...menu}
+            namespace={namespace}
+            extraActions={getExtraActions?.(menu.record)}
+            onEdit={editRecord}
+            onRequestDelete={() =>
+              setMenu({ ...menu, isConfirmingDelete: true })
+            }
+            onDelete={deleteRecord}
+            onClose={closeMenu}
+          />
+        )}
+      </Overlay>
+    </>
+  );
+}
+
+function ListHeader({ introduction, unreadableCount }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {introduction && (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {introduction}
+        </AppText>
+      )}
+      {unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('storage.unreadableTitle', { count: unreadableCount })}
+          body={t('storage.unreadableBody')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  header: { gap: SPACING.md },
+  addButton: { margin: SPACING.lg, marginTop: SPACING.sm },
+});

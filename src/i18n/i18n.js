@@ -1,0 +1,27 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { getLanguageCode } from '../domain/locales';
+import en from './en.json';
+
+export const TRANSLATIONS = { en };
+
+/** Uses the first of `languageTags` that has a translation, or English. */
+export function createI18n(languageTags) {
+  const i18n = createInstance({
+    lng:
+      languageTags.map(getLanguageCode).find(code => code in TRANSLATIONS) ??
+      'en',
+    fallbackLng: 'en',
+    resources: Object.fromEntries(
+      Object.entries(TRANSLATIONS).map(([code, translation]) => [
+        code,
+        { translation },
+      ]),
+    ),
+    initAsync: false,
+    // Text is never rendered as HTML.
+    interpolation: { escapeValue: false },
+  });
+  i18n.init();
+  return i18n;
+}
