@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { displayName } from '../../../app.json';
+import { KeyChip, KeySheet } from '../../components/KeySelector';
+import { Screen } from '../../components/Screen';
+import { useDraft, useStores } from '../../context/StoresContext';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { SPACING } from '../../theme/metrics';
+import { ComposeNotices } from './ComposeNotices';
+import { FixWordsOverlay } from './FixWords/FixWordsOverlay';
+import { LanguageChip } from './LanguageChip';
+import { LocationChip } from './LocationChip';
+import { MessageCard } from './MessageCard';
+import { MicrophoneRow } from './MicrophoneRow';
+import { SendRow } from './SendRow';
+import { SendOverlay } from './SendSteps/SendOverlay';
+import { useDraftDictation } from './useDraftDictation';
+
+export default function ComposeScreen() {
+  const { draftStore, dictationStore } = useStores();
+  const keyId = useDraft(draft => draft.keyId);
+  const dictation = useDraftDictation();
+  const isKeyboardVisible = useKeyboardVisible();
+  const { isShort, isVeryShort, isVeryNarrow } = useBreakpoints();
+  const [sheetName, setSheetName] = useState(null);
+
+  function openSheet(name) {
+    dictationStore.interruptDictation();
+    setSheetName(name);
+  }
+  const closeSheet = () => setSheetName(null);
+
+  // Without room for their own row, the chips become icons beside the microphone.
+  const areChipsInline = isKeyboardVisible || isVeryShort || isVeryNarrow;
+  const keyChip = (
+    <KeyChip
+      keyId={keyId}
+      isIconOnly={areChipsInline}
+      onPress={() => openSheet('key')}
+    />
+  );
+  const locationChip = <LocationChip isIconOnly={areChipsInline} />;
+
+  return (
+    <Screen
+      title={displayName}
+      headerAction={<LanguageChip />}
+      isHeaderHidden={isKeyboardVisible && isShort}
+      onMagicTap={dictation.toggleListening}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {!isKeyboardVisible && (
+          <ComposeNotices
+            dictation={dictation}
+            onChooseKey={() => openSheet('key')}
+          />
+        )}
+        <MessageCard
+          isListening={dictation.isListening}
+          hasToolbar={!(isKeyboardVisible && isShort)}
+          onFixWords={() => openSheet('fixWords')}
+        />
+      </ScrollView>
+      <View
+        style={[
+          styles.controls,
+          (isShort || isKeyboardVisible) && styles.compactControls,
+        ]}
+      >
+        {!areChipsInline && (
+          <View style={styles.chips}>
+            {keyChip}
+            {locationChip}
+          </View>
+        )}
+        <MicrophoneRow
+          dictation={dictation}
+          isCompact={isShort || areChipsInline}
+          leadingControl={areChipsInline && keyChip}
+          trailingControl={areChipsInline && locationChip}
+        />
+        <SendRow />
+      </View>
+      <KeySheet
+        allowsNone
+        isVisible={sheetName === 'key'}
+        keyId={keyId}
+        onChange={id => draftStore.dispatch({ type: 'keySelected', keyId: id })}
+        onClose={closeSheet}
+      />
+      <FixWordsOverlay
+        isVisible={sheetName === 'fixWords'}
+        onClose={closeSheet}
+      />
+      <SendOverlay />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  controls: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  compactControls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  chips: { flexDirection: 'row', gap: SPACING.sm },
+});

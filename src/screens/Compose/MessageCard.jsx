@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Card } from '../../components/Card';
+import { InlineError } from '../../components/InlineError';
+import { LengthCounter } from '../../components/LengthCounter';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useDraft } from '../../context/StoresContext';
+import { useStyles } from '../../context/ThemeContext';
+import { findTextError } from '../../domain/draft/sendTransitions';
+import { MAX_OUTGOING_LENGTH } from '../../domain/limits';
+import { getOutgoingLength } from '../../domain/outgoing';
+import { SPACING } from '../../theme/metrics';
+import { AppliedReplacements } from './AppliedReplacements';
+import { LevelBars } from './LevelBars';
+import { MessageActions } from './MessageActions';
+import { MessageInput } from './MessageInput';
+
+// Each part selects its own slice of the draft, so that a keystroke renders
+// only the input and the counter.
+export function MessageCard({ isListening, hasToolbar, onFixWords }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={[styles.card, isListening && styles.listeningCard]}>
+      <View style={styles.header}>
+        <SectionLabel color={isListening ? 'error' : undefined}>
+          {t(isListening ? 'dictation.listening' : 'compose.message')}
+        </SectionLabel>
+        {isListening ? <LevelBars /> : <OutgoingCounter />}
+      </View>
+      <MessageInput isListening={isListening} />
+      <DraftError style={styles.note} />
+      <AppliedReplacements style={styles.note} />
+      {hasToolbar && !isListening && <MessageActions onFixWords={onFixWords} />}
+    </Card>
+  );
+}
+
+function OutgoingCounter() {
+  const length = useDraft(draft =>
+    getOutgoingLength(draft.text, draft.keyId !== null),
+  );
+  return <LengthCounter length={length} maxLength={MAX_OUTGOING_LENGTH} />;
+}
+
+function DraftError({ style }) {
+  const { t } = useTranslation();
+  const error = useDraft(
+    useShallow(draft => draft.error ?? findTextError(draft)),
+  );
+  if (!error || error.code === 'empty') {
+    return null;
+  }
+  return (
+    <InlineError
+      isBoxed
+      text={t(`draftErrors.${error.code}`, { count: error.count })}
+      style={style}
+    />
+  );
+}
+
+const createStyles = colors =>
+  StyleSheet.create({
+    // The padding makes up the listening border's extra width, so nothing shifts.
+    card: { flexGrow: 1, padding: 1 },
+    listeningCard: { padding: 0, borderWidth: 2, borderColor: colors.error },
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+    },
+    note: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
+  });

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { AppTextInput } from '../../components/AppTextInput';
+import { InterimText } from '../../components/dictation/InterimText';
+import { useDraft, useStores } from '../../context/StoresContext';
+import { isComposing } from '../../domain/draft/draftReducer';
+import { SPACING, TARGET_SIZE } from '../../theme/metrics';
+import { TYPOGRAPHY } from '../../theme/typography';
+
+export function MessageInput({ isListening }) {
+  const { t } = useTranslation();
+  const { dispatch } = useStores().draftStore;
+  const text = useDraft(draft => draft.text);
+  const requestedSelection = useDraft(draft => draft.requestedSelection);
+  const interimSelection = useDraft(draft =>
+    isListening ? draft.selection : null,
+  );
+  const isReadOnly = !useDraft(isComposing);
+  const lineHeight =
+    TYPOGRAPHY.message.lineHeight * useWindowDimensions().fontScale;
+
+  return (
+    <View
+      style={[
+        styles.area,
+        { minHeight: Math.max(lineHeight, TARGET_SIZE.minimum) },
+      ]}
+    >
+      <AppTextInput
+        multiline
+        variant="message"
+        aria-label={t('compose.message')}
+        placeholder={t('compose.placeholder')}
+        value={text}
+        selection={requestedSelection}
+        readOnly={isReadOnly}
+        onChangeText={typedText =>
+          dispatch({
+            type: 'textTyped',
+            text: typedText,
+            timestampMs: Date.now(),
+          })
+        }
+        onSelectionChange={({ nativeEvent: { selection } }) =>
+          dispatch({ type: 'selectionChanged', selection })
+        }
+        // Out of the flow, the input scrolls instead of growing with its text.
+        style={[StyleSheet.absoluteFill, styles.text]}
+      />
+      {isListening && (
+        <InterimText
+          text={text}
+          selection={interimSelection}
+          variant="message"
+          contentStyle={styles.text}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, marginTop: SPACING.sm, marginBottom: SPACING.md },
+  text: { paddingHorizontal: SPACING.lg, paddingVertical: 0 },
+});

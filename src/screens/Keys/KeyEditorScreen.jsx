@@ -1,0 +1,83 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { FormField } from '../../components/FormField';
+import { RecordEditor } from '../../components/records/RecordEditor';
+import { useKeys, useStores } from '../../context/StoresContext';
+import { createKeySchema } from '../../domain/formSchemas';
+import { MIN_PASSPHRASE_LENGTH } from '../../domain/limits';
+import { PassphraseField } from './PassphraseField';
+
+export default function KeyEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const { keyStore } = useStores();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const key = route.params?.record;
+  const otherKeys = useKeys().filter(({ id }) => id !== key?.id);
+  const schema = createKeySchema({
+    otherLabels: otherKeys.map(({ label }) => label),
+    isExistingKey: Boolean(key),
+  });
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: yupResolver(schema),
+    defaultValues: {
+      label: key?.label ?? '',
+      passphrase: '',
+      repeatedPassphrase: '',
+    },
+  });
+  const { control } = form;
+
+  const saveKey = values =>
+    key
+      ? keyStore.updateKey({ id: key.id, ...values })
+      : keyStore.createKey(values);
+  const getSaveWarning = ({ passphrase }) =>
+    key &&
+    passphrase !== '' && {
+      icon: KeyRound,
+      title: t('keys.changeTitle'),
+      body: t('keys.changeBody'),
+      confirmLabel: t('keys.change'),
+    };
+
+  return (
+    <RecordEditor
+      store={keyStore}
+      namespace="keys"
+      record={key}
+      form={form}
+      onSave={saveKey}
+      getSaveWarning={getSaveWarning}
+    >
+      <FormField control={control} name="label" label={t('keys.labelField')} />
+      <FormField
+        control={control}
+        name="passphrase"
+        Field={PassphraseField}
+        label={t('keys.passphraseField')}
+        hint={
+          key
+            ? t('keys.keepPassphraseHint')
+            : t('keys.passphraseHint', { minLength: MIN_PASSPHRASE_LENGTH })
+        }
+        isRevealed={isRevealed}
+        onToggleReveal={() => setIsRevealed(!isRevealed)}
+      />
+      <FormField
+        control={control}
+        name="repeatedPassphrase"
+        Field={PassphraseField}
+        label={t('keys.repeatField')}
+        isRevealed={isRevealed}
+      />
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t('keys.sharingHint')}
+      </AppText>
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,50 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { SearchField } from '../../components/dictation/SearchField';
+import { RecordList } from '../../components/records/RecordList';
+import { Screen } from '../../components/Screen';
+import { useStores } from '../../context/StoresContext';
+import { searchPhrases } from '../../domain/phraseSearch';
+import { PhraseSummary } from './PhraseSummary';
+
+export default function PhrasesScreen() {
+  const { t } = useTranslation();
+  const { phraseStore } = useStores();
+  const phrases = useStore(phraseStore, state => state.records);
+  const [query, setQuery] = useState('');
+  // The list renders after the keystroke and yields to the next one.
+  const deferredQuery = useDeferredValue(query);
+
+  useEffect(() => {
+    phraseStore.loadRecords();
+  }, [phraseStore]);
+
+  return (
+    <Screen title={t('phrases.title')}>
+      {(phrases.length > 0 || query !== '') && (
+        <SearchField
+          label={t('phrases.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <PhraseList phrases={phrases} query={deferredQuery} />
+    </Screen>
+  );
+}
+
+const PhraseList = memo(function PhraseList({ phrases, query }) {
+  const { phraseStore } = useStores();
+  return (
+    <RecordList
+      store={phraseStore}
+      namespace="phrases"
+      icon={MessageSquareText}
+      editorRoute="PhraseEditor"
+      Content={PhraseSummary}
+      visibleRecords={searchPhrases(phrases, query)}
+    />
+  );
+});
