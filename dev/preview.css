@@ -1,0 +1,68 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+#root {
+  display: flex;
+  overflow: hidden;
+}
+#root > div {
+  min-width: 0;
+}
+
+/* A phone draws no focus outline in a text input and no permanent scrollbar. */
+body:not(:has(.workbench)) * {
+  scrollbar-width: none;
+}
+body:not(:has(.workbench)) :is(input, textarea) {
+  outline: none;
+}
+
+.workbench {
+  display: flex;
+  flex: 1;
+  gap: 48px;
+  align-items: center;
+  justify-content: center;
+  background: #334155;
+  color: #f8fafc;
+  font:
+    15px/1.4 system-ui,
+    sans-serif;
+}
+.workbench iframe {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 8px solid #0f172a;
+  border-radius: 32px;
+}
+.workbench form {
+  display: grid;
+  gap: 16px;
+  width: 300px;
+  max-height: 100vh;
+  overflow: auto;
+}
+.workbench :is(h1, p) {
+  margin: 0;
+}
+.workbench label {
+  display: grid;
+  gap: 4px;
+  font-weight: 600;
+}
+.workbench label.inline {
+  display: flex;
+}
+.workbench :is(textarea, select) {
+  padding: 10px;
+  border: 0;
+  border-radius: 10px;
+  font:
+    15px system-ui,
+    sans-serif;
+  resize: none;
+}
