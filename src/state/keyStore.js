@@ -10,8 +10,16 @@ export function createKeyStore({ storage, storageQueue, secrets }) {
     compareRecords: compareByCreation,
   });
 
+  /** Resolves to null if the key is deleted or its passphrase is unreadable. */
+  async function readPassphrase(id) {
+    return store.findRecord(id)
+      ? secrets.getPassphrase(id).catch(() => null)
+      : null;
+  }
+
   return {
     ...store,
+    readPassphrase,
 
     createKey: ({ label, passphrase }) =>
       store.runTransaction(async ({ writeRecords }) => {
@@ -25,10 +33,7 @@ export function createKeyStore({ storage, storageQueue, secrets }) {
         }
       }),
 
-    /**
-     * An empty `passphrase` keeps the stored one. The label is written first
-     * because, unlike an overwritten passphrase, it can always be restored.
-     */
+    /** An empty `passphrase` keeps the stored one. */
     updateKey: ({ id, label, passphrase }) =>
       store.runTransaction(async ({ writeRecords }) => {
         const key = store.findRecord(id);
@@ -36,10 +41,14 @@ export function createKeyStore({ storage, storageQueue, secrets }) {
         if (passphrase === '') {
           return;
         }
+        const oldPassphrase = await readPassphrase(id);
         try {
           await secrets.setPassphrase(id, passphrase);
         } catch (error) {
-          await writeRecords([key]);
+          // On iOS the keychain library deletes the old entry before it writes.
+          if (oldPassphrase !== null) {
+            await secrets.setPassphrase(id, oldPassphrase);
+          }
           throw error;
         }
       }),
@@ -50,13 +59,6 @@ export function createKeyStore({ storage, storageQueue, secrets }) {
         await secrets.removePassphrase(id);
         await removeRecord(id);
       }),
-
-    /** Resolves to null if the key is deleted or its passphrase is unreadable. */
-    async readPassphrase(id) {
-      return store.findRecord(id)
-        ? secrets.getPassphrase(id).catch(() => null)
-        : null;
-    },
   };
 }
 

@@ -4,19 +4,21 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../domain/limits';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { DURATION_MS, SPACING } from '../../theme/metrics';
 
 /**
  * A modal that is open while it has `children`: a Sheet or a Dialog. Steps that
  * follow each other must share one Overlay, because iOS cannot present a modal
- * while another is closing. It hides while its screen is not focused.
+ * while another is closing. It hides while its screen is not focused, and
+ * ignores the rest of a double tap after it opens or `stepName` changes.
  */
-export function Overlay({ isDialog = false, onClose, children }) {
+export function Overlay({ isDialog = false, stepName, onClose, children }) {
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   const isVisible = useIsFocused() && Boolean(children);
-  const openedAtMs = useRef(0);
+  const isGuarded = useDoubleTapGuard(`${isVisible} ${isDialog} ${stepName}`);
+  const acceptsTaps = isVisible && !isGuarded;
 
   // The last content stays on screen during the closing animation.
   const lastContent = useRef({ children, isDialog });
@@ -24,14 +26,6 @@ export function Overlay({ isDialog = false, onClose, children }) {
   useLayoutEffect(() => {
     lastContent.current = content;
   });
-
-  function handleBackdropPress() {
-    const isDoubleTap =
-      Date.now() - openedAtMs.current < DOUBLE_TAP_INTERVAL_MS;
-    if (!isDialog && !isDoubleTap) {
-      onClose();
-    }
-  }
 
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = isMotionReduced ? 1 : DURATION_MS.transition;
@@ -50,11 +44,9 @@ export function Overlay({ isDialog = false, onClose, children }) {
       useNativeDriverForBackdrop
       statusBarTranslucent
       navigationBarTranslucent
-      onModalWillShow={() => {
-        openedAtMs.current = Date.now();
-      }}
+
       onBackButtonPress={onClose}
-      onBackdropPress={handleBackdropPress}
+      onBackdropPress={() => acceptsTaps && !isDialog && onClose()}
       style={styles.modal}
     >
       {/* The library's avoidKeyboard has no effect on Android. */}
@@ -64,7 +56,7 @@ export function Overlay({ isDialog = false, onClose, children }) {
         onAccessibilityEscape={onClose}
         style={[
           styles.container,
-          isVisible ? styles.open : styles.closing,
+          acceptsTaps ? styles.interactive : styles.inert,
           { paddingTop: insets.top + SPACING.sm },
         ]}
       >
@@ -77,6 +69,6 @@ export function Overlay({ isDialog = false, onClose, children }) {
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'center', alignItems: 'center' },
-  open: { pointerEvents: 'box-none' },
-  closing: { pointerEvents: 'none' },
+  interactive: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
 });

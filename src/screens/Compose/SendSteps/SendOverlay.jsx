@@ -17,7 +17,11 @@ export function SendOverlay() {
   }
 
   return (
-    <Overlay isDialog={location !== null} onClose={cancelSend}>
+    <Overlay
+      isDialog={location !== null}
+      stepName={location?.status}
+      onClose={cancelSend}
+    >
       {location ? (
         <LocationDialog location={location} onCancel={cancelSend} />
       ) : (

@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { advanceTime } from './renderApp';
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function getMessageInput() {
+  return screen.getByLabelText('Message');
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressElement(getButton(name));
+}
+
+export function pressSwitch(name) {
+  return pressElement(screen.getByRole('switch', { name }));
+}
+
+export function pressRadio(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export function openTab(name) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  return pressElement(screen.getAllByRole(role, { name }).at(-1));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function dictateText(
+  speech,
+  text,
+  microphone = getButton('Start dictation'),
+) {
+  await pressElement(microphone);
+  act(() => speech.emitFinal(text));
+  await advanceTime();
+}
