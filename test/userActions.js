@@ -1,9 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TouchableWithoutFeedback } from 'react-native';
 import { advanceTime } from './renderApp';
+
+export {
+  changeAppState,
+  hideKeyboard,
+  pressAndroidBack,
+  showKeyboard,
+} from './systemEvents';
 
 export function getButton(name) {
   return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
 }
 
 export function getMessageInput() {
@@ -25,6 +36,11 @@ export function pressSwitch(name) {
 
 export function pressRadio(name) {
   return pressElement(screen.getByRole('radio', { name }));
+}
+
+/** The backdrop of react-native-modal has no role or label to query by. */
+export function pressBackdrop() {
+  return pressElement(screen.UNSAFE_getByType(TouchableWithoutFeedback));
 }
 
 export function openTab(name) {
