@@ -1,9 +1,13 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { getLanguageCode } from '../domain/locales';
+import ar from './ar.json';
 import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import pt from './pt.json';
 
-export const TRANSLATIONS = { en };
+export const TRANSLATIONS = { en, pt, es, fr, ar };
 
 /** Uses the first of `languageTags` that has a translation, or English. */
 export function createI18n(languageTags) {
