@@ -8,8 +8,9 @@ const ANDROID_ERRORS = {
   5: { code: 'recognition-failed', isCancellation: true }, // ERROR_CLIENT
   6: { code: 'no-speech' }, // ERROR_SPEECH_TIMEOUT
   7: { code: 'no-speech' }, // ERROR_NO_MATCH
+  8: { code: 'recognition-failed', isTransient: true }, // ERROR_RECOGNIZER_BUSY
   9: { code: 'permission-denied' }, // ERROR_INSUFFICIENT_PERMISSIONS
-  11: { code: 'language-unavailable' }, // ERROR_SERVER_DISCONNECTED
+  11: { code: 'recognition-failed', isTransient: true }, // ERROR_SERVER_DISCONNECTED
   12: { code: 'language-unavailable', isOnDeviceFailure: true }, // ERROR_LANGUAGE_NOT_SUPPORTED
   13: { code: 'language-unavailable', isOnDeviceFailure: true }, // ERROR_LANGUAGE_UNAVAILABLE
 };
@@ -50,7 +51,8 @@ function findIosError(message) {
  * Maps the `error` of an `onSpeechError` event to:
  * - `code`: the service's error code;
  * - `isCancellation`: whether `stop()` can cause the error;
- * - `isOnDeviceFailure`: whether network recognition can still succeed.
+ * - `isOnDeviceFailure`: whether network recognition can still succeed;
+ * - `isTransient`: whether a start directly after `destroy()` can cause it.
  */
 export function classifyNativeError(nativeError) {
   const knownError =

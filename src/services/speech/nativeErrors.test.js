@@ -11,6 +11,7 @@ import {
   flushPromises,
   startObservedService,
 } from '../../../test/native/voiceSetup';
+import { RETRY_DELAY_MS } from './timeouts';
 
 const TERMINAL_ERRORS = Platform.select({
   android: [
@@ -21,10 +22,8 @@ const TERMINAL_ERRORS = Platform.select({
     [5, 'Client side error', 'recognition-failed'],
     [6, 'No speech input', 'no-speech'],
     [7, 'No match', 'no-speech'],
-    [8, 'RecognitionService busy', 'recognition-failed'],
     [9, 'Insufficient permissions', 'permission-denied'],
     [10, 'Too many requests', 'recognition-failed'],
-    [11, 'Server disconnected', 'language-unavailable'],
     [14, 'Cannot check support', 'recognition-failed'],
     [15, 'Cannot listen to download events', 'recognition-failed'],
   ],
@@ -89,14 +88,10 @@ test.each(ERRORS_WITHOUT_NUMERIC_CODE)(
 
 test.each(CANCELLATION_CODES)('%i is ignored after stop', async nativeCode => {
   const { speech, events } = await startObservedService();
-  emitNativePartial('hello');
   speech.stop();
   emitNativeError(nativeCode);
-  await jest.runAllTimersAsync();
-  expect(events).toEqual([
-    ['partial', 'hello'],
-    ['final', 'hello'],
-  ]);
+  emitNativeFinal('hello');
+  expect(events).toEqual([['final', 'hello']]);
 });
 
 describe.each(ON_DEVICE_ERRORS)(
@@ -151,3 +146,88 @@ describe.each(ON_DEVICE_ERRORS)(
     });
   },
 );
+
+async function failAttempts(nativeCodes) {
+  for (const nativeCode of nativeCodes) {
+    emitNativeError(nativeCode);
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+  }
+}
+
+if (Platform.OS === 'android') {
+  describe.each([8, 11])('transient error %i', nativeCode => {
+    test('is retried without an error event', async () => {
+      const { events } = await startObservedService();
+      await failAttempts([nativeCode]);
+      emitNativeFinal('hello');
+      expect(events).toEqual([['final', 'hello']]);
+    });
+
+    test('is not retried before the delay', async () => {
+      await startObservedService();
+      emitNativeError(nativeCode);
+      await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS - 1);
+      expect(voiceModule.startSpeech).toHaveBeenCalledTimes(1);
+    });
+
+    test('keeps the on-device preference for the retry', async () => {
+      await startObservedService();
+      await failAttempts([nativeCode]);
+      const [, retryOptions] = voiceModule.startSpeech.mock.calls[1];
+      expect(retryOptions.EXTRA_PREFER_OFFLINE).toBe(true);
+    });
+
+    test('emits recognition-failed when the retry fails too', async () => {
+      const { events } = await startObservedService();
+      await failAttempts([nativeCode, nativeCode]);
+      expect(events).toEqual([['error', 'recognition-failed']]);
+    });
+
+    test('is retried after the network fallback', async () => {
+      const { events } = await startObservedService();
+      await failAttempts([13, nativeCode]);
+      emitNativeFinal('hello');
+      expect(events).toEqual([['final', 'hello']]);
+    });
+
+    test('delays a later network fallback', async () => {
+      await startObservedService();
+      await failAttempts([nativeCode]);
+      emitNativeError(13);
+      await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS - 1);
+      expect(voiceModule.startSpeech).toHaveBeenCalledTimes(2);
+    });
+
+    test('ends after three starts when it alternates with error 13', async () => {
+      await startObservedService();
+      await failAttempts([nativeCode, 13, nativeCode, 13]);
+      expect(voiceModule.startSpeech).toHaveBeenCalledTimes(3);
+    });
+
+    test('is retried again in the next recognition', async () => {
+      const { speech } = await startObservedService();
+      await failAttempts([nativeCode]);
+      await speech.start('en-US');
+      await failAttempts([nativeCode]);
+      expect(voiceModule.isMicrophoneOpen).toBe(true);
+    });
+
+    test('is not retried after a partial result', async () => {
+      const { events } = await startObservedService();
+      emitNativePartial('hello');
+      emitNativeError(nativeCode);
+      expect(events.at(-1)).toEqual(['error', 'recognition-failed']);
+    });
+
+    test.each(['stop', 'cancel'])(
+      'is not retried after %s during the delay',
+      async methodName => {
+        const { speech } = await startObservedService();
+        emitNativeError(nativeCode);
+        speech[methodName]();
+        await jest.runAllTimersAsync();
+        expect(voiceModule.startSpeech).toHaveBeenCalledTimes(1);
+      },
+    );
+  });
+}

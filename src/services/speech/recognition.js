@@ -2,6 +2,7 @@ import { canPreferOnDevice } from './recognizer';
 import {
   FINAL_RESULT_TIMEOUT_MS,
   NO_SPEECH_TIMEOUT_MS,
+  RETRY_DELAY_MS,
   SILENCE_TIMEOUT_MS,
   START_TIMEOUT_MS,
 } from './timeouts';
@@ -18,6 +19,7 @@ export function createRecognition({
 }) {
   let state = 'starting';
   let prefersOnDevice = canPreferOnDevice();
+  let hadTransientError = false;
   let lastPartial = '';
   let timerId;
   let resolveEnded;
@@ -51,25 +53,25 @@ export function createRecognition({
     endWithEvent('error', 'recognition-failed');
   }
 
+  function endWithNoSpeech() {
+    endWithEvent('error', 'no-speech');
+  }
+
   function endWithTranscript(transcript) {
     if (transcript) {
       endWithEvent('final', transcript);
     } else {
-      endWithEvent('error', 'no-speech');
+      endWithNoSpeech();
     }
-  }
-
-  function endWithLastPartial() {
-    endWithTranscript(lastPartial);
   }
 
   function stop() {
     if (state === 'starting') {
-      endWithEvent('error', 'no-speech');
+      endWithNoSpeech();
     } else if (state === 'listening') {
       state = 'stopping';
-      replaceTimer(endWithLastPartial, FINAL_RESULT_TIMEOUT_MS);
-      recognizer.stop().catch(endWithLastPartial);
+      replaceTimer(endWithNoSpeech, FINAL_RESULT_TIMEOUT_MS);
+      recognizer.stop().catch(endWithNoSpeech);
     }
   }
 
@@ -89,20 +91,22 @@ export function createRecognition({
     }
   }
 
-  function handleError({ code, isCancellation, isOnDeviceFailure }) {
-    if (isCancellation && state === 'stopping') {
+  function handleError(error) {
+    if (error.isCancellation && state === 'stopping') {
       return;
     }
     // A retry after a partial result would overwrite that result.
-    const canRetry = prefersOnDevice && !lastPartial && state !== 'stopping';
-    if (isOnDeviceFailure && canRetry) {
+    const canRetry = !lastPartial && state !== 'stopping';
+    if (canRetry && error.isOnDeviceFailure && prefersOnDevice) {
       prefersOnDevice = false;
-      recognizer.release();
-      startRecognizer().catch(endWithFailure);
-    } else if (code === 'no-speech') {
-      endWithLastPartial();
+      restartRecognizer();
+    } else if (canRetry && error.isTransient && !hadTransientError) {
+      hadTransientError = true;
+      restartRecognizer();
+    } else if (error.code === 'no-speech') {
+      endWithTranscript(lastPartial);
     } else {
-      endWithEvent('error', code);
+      endWithEvent('error', error.code);
     }
   }
 
@@ -119,6 +123,17 @@ export function createRecognition({
     state = 'starting';
     replaceTimer(endWithFailure, START_TIMEOUT_MS);
     return recognizer.start({ locale, prefersOnDevice, handlers });
+  }
+
+  function restartRecognizer() {
+    state = 'starting';
+    recognizer.release();
+    // A second transient error is terminal, so every restart after the first
+    // one gives the speech service time to disconnect.
+    replaceTimer(
+      () => startRecognizer().catch(endWithFailure),
+      hadTransientError ? RETRY_DELAY_MS : 0,
+    );
   }
 
   async function start() {

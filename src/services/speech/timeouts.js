@@ -15,4 +15,7 @@ export const SILENCE_TIMEOUT_MS = Platform.OS === 'ios' ? 2500 : 5000;
 /** From `stop()` to the final result. */
 export const FINAL_RESULT_TIMEOUT_MS = 3000;
 
+/** From a transient error to the next native start. */
+export const RETRY_DELAY_MS = 300;
+
 export const LOCALE_QUERY_TIMEOUT_MS = 5000;
