@@ -25,9 +25,9 @@ function describeTranscripts(t, transcripts, rules) {
  *
  * `options.onTranscript({ transcript, locale, rules })` receives each final
  * result; `rules` is empty unless `options.appliesReplacements` is set. An
- * interruption commits the interim text unless `options.discardsInterimText` is
- * set. `options.onStart` can return false to refuse; `options.onEnd` follows
- * every accepted start.
+ * interruption commits the interim text unless `options.requiresFinalResult` is
+ * set and none has arrived. `options.onStart` can return false to refuse;
+ * `options.onEnd` follows every accepted start.
  */
 export function useDictation(options) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export function useDictation(options) {
   );
 
   const toggleListening = useCallback(() => {
-    const { appliesReplacements, discardsInterimText } = latestOptions.current;
+    const { appliesReplacements, requiresFinalResult } = latestOptions.current;
     const settings = settingsStore.getState();
     const locale = selectRecognitionLocale(settings);
     const getRules = () =>
@@ -67,7 +67,7 @@ export function useDictation(options) {
       ownerId,
       locale,
       keepListening: settings.values.keepListening,
-      discardsInterimText,
+      requiresFinalResult,
       onStart() {
         setOutcome(NO_OUTCOME);
         return latestOptions.current.onStart?.() ?? true;

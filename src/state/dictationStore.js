@@ -40,10 +40,10 @@ export function createDictationStore({ speech, device }) {
   }
 
   function endDictation(errorCode = null) {
-    if (!dictation.discardsInterimText) {
+    const { requiresFinalResult, transcripts, onEnd } = dictation;
+    if (!requiresFinalResult || transcripts.length > 0) {
       commitTranscript(store.getState().interimText);
     }
-    const { transcripts, onEnd } = dictation;
     const isTrailingSilence =
       errorCode === 'no-speech' && transcripts.length > 0;
     dictation = null;
@@ -98,7 +98,7 @@ export function createDictationStore({ speech, device }) {
 
     /**
      * Handles a tap on a microphone button. `request` has `ownerId`, `locale`,
-     * `keepListening`, `discardsInterimText` and the callbacks `onStart` (which
+     * `keepListening`, `requiresFinalResult` and the callbacks `onStart` (which
      * returns false to refuse), `onTranscript` and `onEnd`.
      */
     toggleDictation(request) {

@@ -1,7 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FormField } from '../../components/FormField';
@@ -9,6 +7,7 @@ import { RecordEditor } from '../../components/records/RecordEditor';
 import { useKeys, useStores } from '../../context/StoresContext';
 import { createKeySchema } from '../../domain/formSchemas';
 import { MIN_PASSPHRASE_LENGTH } from '../../domain/limits';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { PassphraseField } from './PassphraseField';
 
 export default function KeyEditorScreen({ route }) {
@@ -21,9 +20,9 @@ export default function KeyEditorScreen({ route }) {
     otherLabels: otherKeys.map(({ label }) => label),
     isExistingKey: Boolean(key),
   });
-  const form = useForm({
+  const form = useValidatedForm({
     mode: 'onTouched',
-    resolver: yupResolver(schema),
+    schema,
     defaultValues: {
       label: key?.label ?? '',
       passphrase: '',

@@ -1,6 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/FormField';
 import { RecordEditor } from '../../components/records/RecordEditor';
@@ -8,14 +6,14 @@ import { useStores } from '../../context/StoresContext';
 import { phraseSchema } from '../../domain/formSchemas';
 import { MAX_PHRASE_BODY_LENGTH } from '../../domain/limits';
 import { insertPlaceholder } from '../../domain/placeholders';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 export default function PhraseEditorScreen({ route }) {
   const { t } = useTranslation();
   const { phraseStore } = useStores();
   const { record: phrase, initialBody = '' } = route.params ?? {};
-  const form = useForm({
-    mode: 'onChange',
-    resolver: yupResolver(phraseSchema),
+  const form = useValidatedForm({
+    schema: phraseSchema,
     defaultValues: {
       title: phrase?.title ?? '',
       body: phrase?.body ?? initialBody,

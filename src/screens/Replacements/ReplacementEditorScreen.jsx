@@ -1,7 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import Power from 'lucide-react-native/icons/power';
 import WholeWord from 'lucide-react-native/icons/whole-word';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -10,6 +9,7 @@ import { SwitchRow } from '../../components/ListRow';
 import { RecordEditor } from '../../components/records/RecordEditor';
 import { useStores } from '../../context/StoresContext';
 import { replacementSchema } from '../../domain/formSchemas';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const NEW_RULE = {
   spoken: '',
@@ -22,9 +22,8 @@ export default function ReplacementEditorScreen({ route }) {
   const { t } = useTranslation();
   const { replacementStore } = useStores();
   const rule = route.params?.record;
-  const form = useForm({
-    mode: 'onChange',
-    resolver: yupResolver(replacementSchema),
+  const form = useValidatedForm({
+    schema: replacementSchema,
     defaultValues: rule ?? NEW_RULE,
   });
   const { control } = form;

@@ -36,7 +36,7 @@ export function useWordSelection() {
   // With "Keep listening", results after the first continue where it ended.
   const continuationCursor = useRef(null);
   const dictation = useDraftDictation({
-    discardsInterimText: true,
+    requiresFinalResult: true,
     onStart() {
       continuationCursor.current = null;
       return dispatch({ type: 'listeningStarted' });

@@ -1,6 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useMemo } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,6 +14,7 @@ import {
   PLACEHOLDER,
   getPlaceholderContexts,
 } from '../../../domain/placeholders';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 
 export function FillInSheet({ text, onCancel }) {
@@ -22,9 +22,8 @@ export function FillInSheet({ text, onCancel }) {
   const styles = useStyles(createStyles);
   const { draftStore, sendSequence } = useStores();
   const contexts = useMemo(() => getPlaceholderContexts(text), [text]);
-  const { control, handleSubmit, subscribe } = useForm({
-    mode: 'onChange',
-    resolver: yupResolver(fillInSchema),
+  const { control, handleSubmit, subscribe } = useValidatedForm({
+    schema: fillInSchema,
     defaultValues: {
       placeholderValues: contexts.map(
         (_, index) => draftStore.getState().placeholderValues[index] ?? '',
