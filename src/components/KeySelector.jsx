@@ -46,10 +46,8 @@ export function KeySheet({ keyId, allowsNone = false, ...sheetProps }) {
     icon: LockKeyholeOpen,
   };
 
-  function openKeyEditor() {
-    sheetProps.onClose();
-    navigation.navigate('KeyEditor');
-  }
+  // The sheet stays open behind the editor, so the new key can be chosen next.
+  const openKeyEditor = () => navigation.navigate('KeyEditor');
 
   return (
     <OptionSheet

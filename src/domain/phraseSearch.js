@@ -14,9 +14,6 @@ function getSearchText(phrase) {
 }
 
 export function searchPhrases(phrases, query) {
-  if (query === '') {
-    return phrases;
-  }
   const matchesQuery = createSearchMatcher(query);
   return phrases.filter(phrase => matchesQuery(getSearchText(phrase)));
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ import { RecordMenu } from './RecordMenu';
 /**
  * The list of a record store with all its states, row menus and Add button.
  * `namespace` is the record type's translation group. `Content` renders a row
- * from `{ record, onEdit }`. `visibleRecords` narrows the list to a search result.
+ * from `{ record, onEdit }`. `searchRecords(records, query)` narrows the list.
  */
 export function RecordList({
   store,
@@ -30,7 +30,8 @@ export function RecordList({
   editorRoute,
   Content,
   introduction,
-  visibleRecords,
+  query = '',
+  searchRecords,
   getExtraActions,
 }) {
   const { t } = useTranslation();
@@ -39,7 +40,13 @@ export function RecordList({
   const showWriteFailure = useWriteFailureToast();
   const { status, records, unreadableCount } = useStore(store);
   const [menu, setMenu] = useState(null);
+  const listRef = useRef(null);
+  const visibleRecords = query === '' ? records : searchRecords(records, query);
   useListAnimation(store);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const editRecord = useCallback(
     record => navigation.navigate(editorRoute, { record }),
@@ -78,7 +85,7 @@ export function RecordList({
     <ListHeader introduction={introduction} unreadableCount={unreadableCount} />
   );
   const isEmpty = records.length === 0 && unreadableCount === 0;
-  const hasNoMatch = records.length > 0 && visibleRecords?.length === 0;
+  const hasNoMatch = records.length > 0 && visibleRecords.length === 0;
   return (
     <>
       {isEmpty && (
@@ -92,7 +99,8 @@ export function RecordList({
       {hasNoMatch && <NoSearchResult />}
       {!isEmpty && !hasNoMatch && (
         <FlatList
-          data={visibleRecords ?? records}
+          ref={listRef}
+          data={visibleRecords}
           renderItem={renderItem}
           ListHeaderComponent={header || null}
           initialNumToRender={7}

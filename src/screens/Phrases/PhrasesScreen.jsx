@@ -12,7 +12,7 @@ import { PhraseSummary } from './PhraseSummary';
 export default function PhrasesScreen() {
   const { t } = useTranslation();
   const { phraseStore } = useStores();
-  const phrases = useStore(phraseStore, state => state.records);
+  const hasPhrases = useStore(phraseStore, state => state.records.length > 0);
   const [query, setQuery] = useState('');
   // The list renders after the keystroke and yields to the next one.
   const deferredQuery = useDeferredValue(query);
@@ -23,19 +23,19 @@ export default function PhrasesScreen() {
 
   return (
     <Screen title={t('phrases.title')}>
-      {(phrases.length > 0 || query !== '') && (
+      {(hasPhrases || query !== '') && (
         <SearchField
           label={t('phrases.search')}
           value={query}
           onChangeText={setQuery}
         />
       )}
-      <PhraseList phrases={phrases} query={deferredQuery} />
+      <PhraseList query={deferredQuery} />
     </Screen>
   );
 }
 
-const PhraseList = memo(function PhraseList({ phrases, query }) {
+const PhraseList = memo(function PhraseList({ query }) {
   const { phraseStore } = useStores();
   return (
     <RecordList
@@ -44,7 +44,8 @@ const PhraseList = memo(function PhraseList({ phrases, query }) {
       icon={MessageSquareText}
       editorRoute="PhraseEditor"
       Content={PhraseSummary}
-      visibleRecords={searchPhrases(phrases, query)}
+      query={query}
+      searchRecords={searchPhrases}
     />
   );
 });

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { HighlightedPlaceholders } from '../../../components/HighlightedPlaceholders';
@@ -56,9 +56,14 @@ export function FillInSheet({ text, onCancel }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.preview}>
+        <ScrollView
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          style={styles.preview}
+          contentContainerStyle={styles.previewContent}
+        >
           <MessagePreview control={control} text={text} />
-        </View>
+        </ScrollView>
         {contexts.map(({ before, after }, index) => (
           <FormField
             key={index}
@@ -113,8 +118,9 @@ const createStyles = colors =>
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
     },
+    previewContent: { padding: SPACING.md },
     preview: {
-      padding: SPACING.md,
+      maxHeight: 150,
       borderRadius: RADIUS.field,
       backgroundColor: colors.surfaceVariant,
     },
