@@ -4,6 +4,11 @@ body,
   height: 100%;
   margin: 0;
 }
+/* Stands in for the native window background. */
+body {
+  color-scheme: light dark;
+  background: light-dark(#f1f5f9, #10161f);
+}
 #root {
   display: flex;
   overflow: hidden;

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Counter } from './Counter';
 import { DictationField } from './dictation/DictationField';
-import { LengthCounter } from './LengthCounter';
 
 /** Binds a text `Field` to the form value `name` and translates its error. */
 export function FormField({
@@ -22,7 +22,7 @@ export function FormField({
       onBlur={field.onBlur}
       counter={
         counterLimit && (
-          <LengthCounter length={field.value.length} maxLength={counterLimit} />
+          <Counter count={field.value.length} limit={counterLimit} />
         )
       }
       error={error && t(`validation.${error.code}`, { count: error.count })}

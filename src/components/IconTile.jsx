@@ -24,7 +24,10 @@ export function IconTile({ icon, text, tone = 'primary', size = 40 }) {
       {icon ? (
         <Icon icon={icon} color={foreground} size={size * 0.55} />
       ) : (
-        <AppText variant="control" color={foreground}>
+        <AppText
+          variant={text.length === 1 ? 'title' : 'control'}
+          color={foreground}
+        >
           {text}
         </AppText>
       )}

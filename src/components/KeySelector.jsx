@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -43,7 +43,7 @@ export function KeySheet({ keyId, allowsNone = false, ...sheetProps }) {
     value: null,
     title: t('keys.none'),
     subtitle: t('keys.noneHint'),
-    icon: LockKeyholeOpen,
+    icon: MessageSquareText,
   };
 
   // The sheet stays open behind the editor, so the new key can be chosen next.

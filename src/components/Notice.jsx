@@ -55,9 +55,9 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
+  row: { flexDirection: 'row', gap: SPACING.sm, paddingStart: SPACING.xs },
   texts: { flex: 1, gap: 2 },
   dismissibleTitle: { marginEnd: SPACING.xxl },
-  dismissButton: { position: 'absolute', top: SPACING.xs, end: SPACING.xs },
+  dismissButton: { position: 'absolute', top: 0, end: 0 },
 });

@@ -77,7 +77,7 @@ const createStyles = colors =>
       alignItems: 'center',
       justifyContent: 'space-between',
       gap: SPACING.md,
-      minHeight: TARGET_SIZE.minimum + SPACING.lg,
+      minHeight: TARGET_SIZE.minimum + SPACING.md,
       paddingHorizontal: SPACING.lg,
     },
     backButton: { marginHorizontal: -SPACING.md + 2 },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
+import { useKeyboardVisible } from '../hooks/useKeyboardVisible';
 import { RADIUS, SPACING, TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -26,6 +27,7 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles(createStyles);
+  const isKeyboardVisible = useKeyboardVisible();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -71,7 +73,14 @@ export function TextField({
               setIsFocused(false);
               onBlur?.();
             }}
-            style={multiline ? styles.multilineInput : styles.singleLineInput}
+            style={
+              multiline
+                ? [
+                    styles.multilineInput,
+                    isKeyboardVisible && styles.shortInput,
+                  ]
+                : styles.singleLineInput
+            }
           />
           {overlay}
         </View>
@@ -118,6 +127,7 @@ const createStyles = colors =>
       paddingHorizontal: SPACING.md,
     },
     multilineInput: { height: 156, padding: SPACING.md },
+    shortInput: { height: 90 },
     actions: {
       flexDirection: 'row',
       justifyContent: 'flex-end',

@@ -25,6 +25,7 @@ export function DictationField({
   onChangeText,
   appliesReplacements = false,
   isSearch = false,
+  keepsFinalPeriod = false,
   editAction,
   ...fieldProps
 }) {
@@ -41,7 +42,7 @@ export function DictationField({
         insertTranscript({
           ...(isSearch ? EMPTY_CONTENT : content),
           ...result,
-          isSingleLine: !multiline,
+          isSingleLine: !keepsFinalPeriod,
         }),
       ),
   });

@@ -66,12 +66,7 @@ export default function ComposeScreen() {
           onFixWords={() => openSheet('fixWords')}
         />
       </ScrollView>
-      <View
-        style={[
-          styles.controls,
-          (isShort || isKeyboardVisible) && styles.compactControls,
-        ]}
-      >
+      <View style={styles.controls}>
         {!areChipsInline && (
           <View style={styles.chips}>
             {keyChip}
@@ -105,15 +100,16 @@ export default function ComposeScreen() {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   controls: {
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
   },
-  compactControls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   chips: { flexDirection: 'row', gap: SPACING.sm },
 });

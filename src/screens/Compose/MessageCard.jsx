@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card';
+import { Counter } from '../../components/Counter';
 import { InlineError } from '../../components/InlineError';
-import { LengthCounter } from '../../components/LengthCounter';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useDraft } from '../../context/StoresContext';
 import { useStyles } from '../../context/ThemeContext';
@@ -41,7 +41,7 @@ function OutgoingCounter() {
   const length = useDraft(draft =>
     getOutgoingLength(draft.text, draft.keyId !== null),
   );
-  return <LengthCounter length={length} maxLength={MAX_OUTGOING_LENGTH} />;
+  return <Counter count={length} limit={MAX_OUTGOING_LENGTH} />;
 }
 
 function DraftError({ style }) {

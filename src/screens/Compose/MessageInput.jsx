@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '../../components/AppTextInput';
 import { InterimText } from '../../components/dictation/InterimText';
 import { useDraft, useStores } from '../../context/StoresContext';
 import { isComposing } from '../../domain/draft/draftReducer';
-import { SPACING, TARGET_SIZE } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
 
 export function MessageInput({ isListening }) {
@@ -16,16 +16,9 @@ export function MessageInput({ isListening }) {
     isListening ? draft.selection : null,
   );
   const isReadOnly = !useDraft(isComposing);
-  const lineHeight =
-    TYPOGRAPHY.message.lineHeight * useWindowDimensions().fontScale;
 
   return (
-    <View
-      style={[
-        styles.area,
-        { minHeight: Math.max(lineHeight, TARGET_SIZE.minimum) },
-      ]}
-    >
+    <View style={styles.area}>
       <AppTextInput
         multiline
         variant="message"
@@ -60,6 +53,10 @@ export function MessageInput({ isListening }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, marginTop: SPACING.sm, marginBottom: SPACING.md },
+  area: {
+    flexGrow: 1,
+    minHeight: 2 * TYPOGRAPHY.message.lineHeight,
+    marginVertical: SPACING.sm,
+  },
   text: { paddingHorizontal: SPACING.lg, paddingVertical: 0 },
 });

@@ -45,6 +45,7 @@ export default function PhraseEditorScreen({ route }) {
           edit: insertPlaceholder,
         }}
         multiline
+        keepsFinalPeriod
         appliesReplacements
       />
     </RecordEditor>

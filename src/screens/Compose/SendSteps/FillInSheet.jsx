@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Counter } from '../../../components/Counter';
 import { FormField } from '../../../components/FormField';
 import { HighlightedPlaceholders } from '../../../components/HighlightedPlaceholders';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -14,6 +15,7 @@ import {
   PLACEHOLDER,
   getPlaceholderContexts,
 } from '../../../domain/placeholders';
+import { isBlank } from '../../../domain/text';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 
@@ -51,7 +53,11 @@ export function FillInSheet({ text, onCancel }) {
   }
 
   return (
-    <Sheet title={t('fillIn.title')} onClose={onCancel}>
+    <Sheet
+      title={t('fillIn.title')}
+      headerAction={contexts.length > 2 && <FilledCounter control={control} />}
+      onClose={onCancel}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -96,6 +102,13 @@ function MessagePreview({ control, text }) {
       <HighlightedPlaceholders text={text} values={values} />
     </UserText>
   );
+}
+
+/** Reveals that there are more fields than fit on the screen. */
+function FilledCounter({ control }) {
+  const values = useWatch({ control, name: 'placeholderValues' });
+  const filledValues = values.filter(value => !isBlank(value));
+  return <Counter count={filledValues.length} limit={values.length} />;
 }
 
 function ContinueButton({ control, ...buttonProps }) {

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
-export function LengthCounter({ length, maxLength }) {
-  const isOverLimit = length > maxLength;
+export function Counter({ count, limit }) {
+  const isOverLimit = count > limit;
   return (
     <AppText
       variant={isOverLimit ? 'control' : 'secondary'}
       color={isOverLimit ? 'error' : 'onSurfaceVariant'}
       style={styles.counter}
     >
-      {`${length} / ${maxLength}`}
+      {`${count} / ${limit}`}
     </AppText>
   );
 }
