@@ -5,7 +5,9 @@ import {
   dictateText,
   getButton,
   pressButton,
+  pressElement,
   queryButton,
+  typeText,
 } from '../userActions';
 import {
   emitError,
@@ -70,6 +72,20 @@ test('a tap on another word while listening does not move the target', async () 
   await pressButton('meet');
   await emitFinal(speech, 'five');
   expect(getMessageText()).toBe('meet at five');
+});
+
+test('Try again is not offered after Undo removed the selection', async () => {
+  const { speech } = await renderApp();
+  await dictateText(speech, 'meet at nine');
+  // This typing burst has no net effect, so undoing it changes no text.
+  await typeText('Message', 'meet at ninex');
+  await typeText('Message', 'meet at nine');
+  await pressButton('Fix words');
+  await pressButton('nine');
+  await pressButton('Say it again');
+  await emitError(speech, 'no-speech');
+  await pressElement(screen.getAllByRole('button', { name: 'Undo' }).at(-1));
+  expect(queryButton('Try again')).not.toBeOnTheScreen();
 });
 
 describe('the old words stay', () => {
