@@ -7,18 +7,19 @@ import { Button } from './Button';
 /** A row of buttons along the bottom of a card; `actions` are Button props. */
 export function CardToolbar({ actions }) {
   const styles = useStyles(createStyles);
-  const { isVeryNarrow } = useBreakpoints();
+  const { isNarrow, isVeryNarrow } = useBreakpoints();
+  const isCrowded = isNarrow && actions.length > 2;
   return (
     <View style={styles.toolbar}>
       {actions.map(action => (
         <Button
           key={action.label}
           {...action}
-          text={isVeryNarrow ? '' : action.label}
-          iconProps={isVeryNarrow && { size: 28 }}
+          text={isCrowded && isVeryNarrow ? '' : action.label}
+
           variant="primaryText"
           shape="small"
-          style={styles.button}
+          style={[styles.button, isCrowded && styles.stackedButton]}
         />
       ))}
     </View>
@@ -34,4 +35,5 @@ const createStyles = colors =>
       borderColor: colors.border,
     },
     button: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs + 2 },
+    stackedButton: { flexDirection: 'column', gap: 0, paddingTop: SPACING.xs },
   });

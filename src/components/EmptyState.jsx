@@ -7,7 +7,8 @@ import { RingedIcon } from './Rings';
 
 /** Fills the screen when there is nothing to list. `action` is Button props. */
 export function EmptyState({ icon, color, title, body, action }) {
-  const { isVeryShort } = useBreakpoints();
+  const { isVeryShort, isTiny } = useBreakpoints();
+  const button = action && <Button {...action} style={styles.action} />;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -21,10 +22,11 @@ export function EmptyState({ icon, color, title, body, action }) {
       >
         {title}
       </AppText>
+      {isTiny && button}
       <AppText color="onSurfaceVariant" style={styles.text}>
         {body}
       </AppText>
-      {action && <Button {...action} style={styles.action} />}
+      {!isTiny && button}
     </ScrollView>
   );
 }

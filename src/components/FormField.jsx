@@ -7,12 +7,17 @@ import { DictationField } from './dictation/DictationField';
 export function FormField({
   control,
   name,
+  onChange,
   counterLimit,
   Field = DictationField,
   ...fieldProps
 }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { onChange },
+  });
   const error = fieldState.error?.message;
   return (
     <Field

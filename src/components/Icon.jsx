@@ -25,13 +25,13 @@ export const Icon = memo(function Icon({
   size = 22,
   isFilled = false,
 }) {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const isMirrored =
     useLocale().direction === 'rtl' && DIRECTIONAL_ICONS.includes(Glyph);
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
       <Glyph
-        size={size}
+        size={size * iconScale}
         color={colors[color]}
         fill={isFilled ? colors[color] : 'none'}
       />

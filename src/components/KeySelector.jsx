@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useKeys, useStores } from '../context/StoresContext';
+import { useBreakpoints } from '../hooks/useBreakpoints';
 import { Chip, IconButton } from './Button';
 import { LinkRow } from './ListRow';
 import { OptionSheet } from './overlays/OptionSheet';
@@ -14,6 +15,7 @@ import { OptionSheet } from './overlays/OptionSheet';
 export function KeyChip({ keyId, isIconOnly = false, onPress }) {
   const { t } = useTranslation();
   const key = useKeys().find(({ id }) => id === keyId);
+  const { isNarrow } = useBreakpoints();
   const isActive = keyId !== null;
   const keyLabel =
     key?.label ?? t(isActive ? 'keys.deletedLabel' : 'keys.none');
@@ -26,7 +28,7 @@ export function KeyChip({ keyId, isIconOnly = false, onPress }) {
   return isIconOnly ? (
     <IconButton {...buttonProps} />
   ) : (
-    <Chip {...buttonProps} trailingIcon={ChevronDown} />
+    <Chip {...buttonProps} trailingIcon={!isNarrow && ChevronDown} />
   );
 }
 

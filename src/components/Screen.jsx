@@ -1,16 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { SPACING, TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './Button';
 
-/** A header over content that stays clear of the keyboard. */
+/**
+ * A header over content that stays clear of the keyboard. On regaining focus it
+ * ignores the rest of a double tap, which could otherwise land on Send.
+ */
 export function Screen({
   title,
   hasBackButton = false,
@@ -24,12 +28,13 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { isVeryNarrow } = useBreakpoints();
+  const isGuarded = useDoubleTapGuard(useIsFocused());
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       onMagicTap={onMagicTap}
-      style={styles.screen}
+      style={[styles.screen, isGuarded && styles.inert]}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
         {!isHeaderHidden && (
@@ -67,6 +72,7 @@ export function Screen({
 const createStyles = colors =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
+    inert: { pointerEvents: 'none' },
     header: {
       backgroundColor: colors.surface,
       borderColor: colors.border,

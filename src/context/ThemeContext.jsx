@@ -1,9 +1,12 @@
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { PALETTES } from '../theme/palettes';
 import { useServices } from './ServicesContext';
 import { useSetting } from './StoresContext';
+
+// Icons grow with the text as far as the smallest button can hold them.
+const MAX_ICON_SCALE = 1.3;
 
 const ThemeContext = createContext(null);
 const styleCaches = { light: new Map(), dark: new Map() };
@@ -14,6 +17,10 @@ export function ThemeProvider({ children }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const isMotionReduced = useReducedMotion();
+  const iconScale = Math.min(
+    Math.max(useWindowDimensions().fontScale, 1),
+    MAX_ICON_SCALE,
+  );
 
   // The keyboard and the system bars follow the native color scheme.
   useLayoutEffect(() => {
@@ -21,8 +28,8 @@ export function ThemeProvider({ children }) {
   }, [device, appearance]);
 
   const theme = useMemo(
-    () => ({ scheme, colors: PALETTES[scheme], isMotionReduced }),
-    [scheme, isMotionReduced],
+    () => ({ scheme, colors: PALETTES[scheme], iconScale, isMotionReduced }),
+    [scheme, iconScale, isMotionReduced],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

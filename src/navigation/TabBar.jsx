@@ -77,6 +77,7 @@ const createStyles = colors =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: SPACING.xs,
       borderTopWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
@@ -91,8 +92,10 @@ const createStyles = colors =>
     },
     equalWidthTab: { flexBasis: 0 },
     pill: {
-      paddingHorizontal: SPACING.md + 2,
-      paddingVertical: SPACING.xs,
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: TARGET_SIZE.control,
+      height: 32,
       borderRadius: RADIUS.button,
       backgroundColor: colors.surface,
     },

@@ -17,48 +17,50 @@ export function createKeyStore({ storage, storageQueue, secrets }) {
       : null;
   }
 
+  /**
+   * Sets the keychain entry (null removes it), then runs `changeRecord`. If
+   * either fails, the old entry is restored: on iOS even a failed keychain
+   * write deletes it.
+   */
+  function changeKey(id, passphrase, changeRecord) {
+    const writePassphrase = value =>
+      value === null
+        ? secrets.removePassphrase(id)
+        : secrets.setPassphrase(id, value);
+
+    return store.runTransaction(async writes => {
+      const oldPassphrase = await readPassphrase(id);
+      try {
+        await writePassphrase(passphrase);
+        await changeRecord(writes);
+      } catch (error) {
+        // An entry that is only unreadable for now must not be removed.
+        if (oldPassphrase !== null || !store.findRecord(id)) {
+          await writePassphrase(oldPassphrase);
+        }
+        throw error;
+      }
+    });
+  }
+
   return {
     ...store,
     readPassphrase,
 
-    createKey: ({ label, passphrase }) =>
-      store.runTransaction(async ({ writeRecords }) => {
-        const key = { ...createRecordIdentity(), label };
-        await secrets.setPassphrase(key.id, passphrase);
-        try {
-          await writeRecords([key]);
-        } catch (error) {
-          await secrets.removePassphrase(key.id);
-          throw error;
-        }
-      }),
+    /** Creates a key or updates `id`. An empty `passphrase` keeps the old one. */
+    saveKey({ id, label, passphrase }) {
+      const key = {
+        ...(store.findRecord(id) ?? createRecordIdentity()),
+        label,
+      };
+      const writeKey = ({ writeRecords }) => writeRecords([key]);
+      return passphrase === ''
+        ? store.runTransaction(writeKey)
+        : changeKey(key.id, passphrase, writeKey);
+    },
 
-    /** An empty `passphrase` keeps the stored one. */
-    updateKey: ({ id, label, passphrase }) =>
-      store.runTransaction(async ({ writeRecords }) => {
-        const key = store.findRecord(id);
-        await writeRecords([{ ...key, label }]);
-        if (passphrase === '') {
-          return;
-        }
-        const oldPassphrase = await readPassphrase(id);
-        try {
-          await secrets.setPassphrase(id, passphrase);
-        } catch (error) {
-          // On iOS the keychain library deletes the old entry before it writes.
-          if (oldPassphrase !== null) {
-            await secrets.setPassphrase(id, oldPassphrase);
-          }
-          throw error;
-        }
-      }),
-
-    // The label goes last, so a failure leaves a row that can be deleted again.
     deleteRecord: id =>
-      store.runTransaction(async ({ removeRecord }) => {
-        await secrets.removePassphrase(id);
-        await removeRecord(id);
-      }),
+      changeKey(id, null, ({ removeRecord }) => removeRecord(id)),
   };
 }
 

@@ -14,7 +14,7 @@ export function createSettingsStore({ storage, storageQueue, speech, device }) {
     findClosestLocale(device.getLanguageTags(), locales);
 
   const store = createStore(() => ({
-    /** loading, ready or error. In the last, `values` are the defaults. */
+    /** loading, ready, corrupt or error. Unread `values` are the defaults. */
     status: 'loading',
     values: DEFAULT_SETTINGS,
     /** The recognizer's locales: null while unknown, empty if it lists none. */
@@ -26,7 +26,7 @@ export function createSettingsStore({ storage, storageQueue, speech, device }) {
   // to overwrite stored settings.
   function updateSettings(changes) {
     return storageQueue.runExclusive(async () => {
-      const storedValues = (await readSettings(storage)) ?? DEFAULT_SETTINGS;
+      const { values: storedValues } = await readSettings(storage);
       const values = { ...storedValues, ...changes };
       await writeSettings(storage, values);
       store.setState({ status: 'ready', values });
@@ -38,12 +38,14 @@ export function createSettingsStore({ storage, storageQueue, speech, device }) {
     updateSettings,
 
     async loadSettings() {
-      const values = await storageQueue
-        .runExclusive(() => readSettings(storage))
-        .catch(() => null);
-      store.setState(
-        values ? { status: 'ready', values } : { status: 'error' },
-      );
+      try {
+        const { values, isCorrupt } = await storageQueue.runExclusive(() =>
+          readSettings(storage),
+        );
+        store.setState({ status: isCorrupt ? 'corrupt' : 'ready', values });
+      } catch {
+        store.setState({ status: 'error' });
+      }
     },
 
     async loadDeviceLocales() {

@@ -1,4 +1,4 @@
-import { RECORD_FIELDS, parseStoredObject } from './storedFormat';
+import { RECORD_FIELDS, findInvalidFields, parseJson } from './storedFormat';
 
 /** Stores each record of `recordType` as JSON under `<recordType>:<id>`. */
 export function createRecordRepository(storage, recordType) {
@@ -11,11 +11,11 @@ export function createRecordRepository(storage, recordType) {
       const keys = allKeys.filter(key => key.startsWith(keyPrefix));
       const jsonByKey = keys.length > 0 ? await storage.getMany(keys) : {};
       const records = keys.flatMap(key => {
-        const record = parseStoredObject(
-          jsonByKey[key],
-          RECORD_FIELDS[recordType],
-        );
-        return record && keyPrefix + record.id === key ? [record] : [];
+        const record = parseJson(jsonByKey[key]);
+        const isValid =
+          findInvalidFields(record, RECORD_FIELDS[recordType]).length === 0 &&
+          keyPrefix + record.id === key;
+        return isValid ? [record] : [];
       });
       return { records, unreadableCount: keys.length - records.length };
     },

@@ -3,7 +3,8 @@ import { DEFAULT_SETTINGS } from '../domain/settings';
 import { readSettings, writeSettings } from './settingsRepository';
 
 test('a fresh install has location off and no default ending', async () => {
-  expect(await readSettings(createFakeStorage())).toMatchObject({
+  const { values } = await readSettings(createFakeStorage());
+  expect(values).toMatchObject({
     locationEnabled: false,
     defaultEnding: 'none',
   });
@@ -20,14 +21,17 @@ test('settings are read back as written', async () => {
     appearance: 'dark',
   };
   await writeSettings(storage, settings);
-  expect(await readSettings(storage)).toEqual(settings);
+  expect(await readSettings(storage)).toEqual({
+    values: settings,
+    isCorrupt: false,
+  });
 });
 
 test('a setting that is not stored takes its default', async () => {
   const storage = createFakeStorage({ settings: '{"appearance":"dark"}' });
   expect(await readSettings(storage)).toEqual({
-    ...DEFAULT_SETTINGS,
-    appearance: 'dark',
+    values: { ...DEFAULT_SETTINGS, appearance: 'dark' },
+    isCorrupt: false,
   });
 });
 
@@ -41,7 +45,10 @@ test.each([
   '{"recentLocales":[null]}',
 ])('the stored settings %s are unreadable and kept', async json => {
   const storage = createFakeStorage({ settings: json });
-  expect(await readSettings(storage)).toBeNull();
+  expect(await readSettings(storage)).toEqual({
+    values: DEFAULT_SETTINGS,
+    isCorrupt: true,
+  });
   expect(storage.entries.get('settings')).toBe(json);
 });
 

@@ -39,15 +39,16 @@ export const SETTINGS_FIELDS = {
   appearance: value => APPEARANCES.includes(value),
 };
 
-/** Returns null if `json` is malformed or a field fails its predicate. */
-export function parseStoredObject(json, fields, defaults = {}) {
+/** Returns null if `json` is malformed. */
+export function parseJson(json) {
   try {
-    const value = { ...defaults, ...JSON.parse(json) };
-    const isValid = Object.keys(fields).every(name =>
-      fields[name](value[name]),
-    );
-    return isValid ? value : null;
+    return JSON.parse(json);
   } catch {
     return null;
   }
+}
+
+/** Returns the names of the `fields` whose predicate rejects their value. */
+export function findInvalidFields(object, fields) {
+  return Object.keys(fields).filter(name => !fields[name](object?.[name]));
 }

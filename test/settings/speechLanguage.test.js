@@ -106,6 +106,13 @@ describe('search', () => {
     expect(getLanguageNames()).toEqual([GERMAN]);
   });
 
+  test('finds a common language that the device omits', async () => {
+    await renderLanguageList();
+    await typeText('Search languages', 'italian');
+    expect(queryHeading('Common languages')).toBeOnTheScreen();
+    expect(getLanguageNames()).toEqual(['Italiano, Italian · Italy']);
+  });
+
   test('says when nothing matches', async () => {
     await renderLanguageList();
     await typeText('Search languages', 'klingon');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { insertTranscript } from '../../domain/transcript';
 import { deletePreviousWord } from '../../domain/wordEdits';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useDictation } from '../../hooks/useDictation';
 import { useTextEditing } from '../../hooks/useTextEditing';
 import { SPACING } from '../../theme/metrics';
@@ -18,7 +19,7 @@ const EMPTY_CONTENT = { text: '', selection: { start: 0, end: 0 } };
 /**
  * A TextField that needs no keyboard: it has a microphone and deletes by word.
  * With `isSearch`, each dictation replaces the text. `editAction` adds a chip
- * `{ label, icon, edit }` whose `edit` maps `{ text, selection }` to the same.
+ * `{ label, shortText, icon, edit }`; see useTextEditing for `edit`.
  */
 export function DictationField({
   value,
@@ -30,6 +31,7 @@ export function DictationField({
   ...fieldProps
 }) {
   const { t } = useTranslation();
+  const { isNarrow, isVeryNarrow } = useBreakpoints();
   const { label, multiline } = fieldProps;
   const { inputProps, getSelection, applyEdit } = useTextEditing(
     value,
@@ -53,6 +55,7 @@ export function DictationField({
       {editAction && (
         <Chip
           label={editAction.label}
+          text={isNarrow ? editAction.shortText : undefined}
           icon={editAction.icon}
           onPress={() => applyEdit(editAction.edit)}
           style={styles.editAction}
@@ -89,7 +92,9 @@ export function DictationField({
   return (
     <View onMagicTap={toggleListening} style={styles.container}>
       <TextField
-        placeholder={t('dictation.placeholder')}
+        placeholder={
+          isVeryNarrow && !multiline ? undefined : t('dictation.placeholder')
+        }
         {...fieldProps}
         {...inputProps}
         actions={actions}

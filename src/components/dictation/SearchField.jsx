@@ -1,10 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme/metrics';
 import { DictationField } from './DictationField';
 
 /** The search bar above a list. It scrolls when a speech error overflows it. */
 export function SearchField({ label, value, onChangeText }) {
+  const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -16,7 +20,7 @@ export function SearchField({ label, value, onChangeText }) {
         isSearch
         label={label}
         labelElement={null}
-        placeholder={label}
+        placeholder={isNarrow ? t('search.placeholder') : label}
         icon={Search}
         value={value}
         onChangeText={onChangeText}

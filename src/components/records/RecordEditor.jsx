@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
@@ -18,7 +19,8 @@ export function RecordEditor({ children, ...editorOptions }) {
   const { namespace, record } = editorOptions;
   const editor = useRecordEditor(editorOptions);
   const paddingBottom = useBottomPadding();
-  const isKeyboardVisible = useKeyboardVisible();
+  const { isShort, isTiny } = useBreakpoints();
+  const isCompact = useKeyboardVisible() || isShort;
 
   return (
     <Screen
@@ -35,20 +37,24 @@ export function RecordEditor({ children, ...editorOptions }) {
         {editor.status === 'failed' && (
           <InlineError text={t('storage.writeFailed')} isBoxed />
         )}
-        <Button
-          label={t('common.save')}
-          icon={Check}
-          isBusy={editor.status === 'writing'}
-          onPress={editor.requestSave}
-        />
-        {record && !isKeyboardVisible && (
+        <View style={[styles.buttons, isCompact && styles.compactButtons]}>
           <Button
-            label={t('common.delete')}
-            icon={Trash2}
-            variant="dangerText"
-            onPress={editor.requestDelete}
+            label={t('common.save')}
+            icon={!isTiny && Check}
+            isBusy={editor.status === 'writing'}
+            onPress={editor.requestSave}
+            style={isCompact && styles.wideButton}
           />
-        )}
+          {record && (
+            <Button
+              label={t('common.delete')}
+              text={isCompact ? '' : undefined}
+              icon={Trash2}
+              variant="dangerText"
+              onPress={editor.requestDelete}
+            />
+          )}
+        </View>
       </View>
       <Overlay isDialog onClose={editor.closeConfirmation}>
         {editor.confirmation && (
@@ -64,6 +70,9 @@ export function RecordEditor({ children, ...editorOptions }) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg, padding: SPACING.lg },
+  buttons: { gap: SPACING.sm },
+  compactButtons: { flexDirection: 'row-reverse' },
+  wideButton: { flex: 1 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

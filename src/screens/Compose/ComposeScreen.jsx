@@ -31,6 +31,9 @@ export default function ComposeScreen() {
   }
   const closeSheet = () => setSheetName(null);
 
+  const isTextOnly = isKeyboardVisible && isShort;
+  const hasRoomForNotices =
+    !isKeyboardVisible && !(isShort && dictation.isListening);
   // Without room for their own row, the chips become icons beside the microphone.
   const areChipsInline = isKeyboardVisible || isVeryShort || isVeryNarrow;
   const keyChip = (
@@ -46,7 +49,7 @@ export default function ComposeScreen() {
     <Screen
       title={displayName}
       headerAction={<LanguageChip />}
-      isHeaderHidden={isKeyboardVisible && isShort}
+      isHeaderHidden={isTextOnly}
       onMagicTap={dictation.toggleListening}
     >
       <ScrollView
@@ -54,7 +57,7 @@ export default function ComposeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {!isKeyboardVisible && (
+        {hasRoomForNotices && (
           <ComposeNotices
             dictation={dictation}
             onChooseKey={() => openSheet('key')}
@@ -62,7 +65,7 @@ export default function ComposeScreen() {
         )}
         <MessageCard
           isListening={dictation.isListening}
-          hasToolbar={!(isKeyboardVisible && isShort)}
+          hasToolbar={!isTextOnly}
           onFixWords={() => openSheet('fixWords')}
         />
       </ScrollView>

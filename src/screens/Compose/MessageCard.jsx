@@ -10,6 +10,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { findTextError } from '../../domain/draft/sendTransitions';
 import { MAX_OUTGOING_LENGTH } from '../../domain/limits';
 import { getOutgoingLength } from '../../domain/outgoing';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme/metrics';
 import { AppliedReplacements } from './AppliedReplacements';
 import { LevelBars } from './LevelBars';
@@ -21,12 +22,15 @@ import { MessageInput } from './MessageInput';
 export function MessageCard({ isListening, hasToolbar, onFixWords }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isTiny } = useBreakpoints();
   return (
     <Card style={[styles.card, isListening && styles.listeningCard]}>
       <View style={styles.header}>
-        <SectionLabel color={isListening ? 'error' : undefined}>
-          {t(isListening ? 'dictation.listening' : 'compose.message')}
-        </SectionLabel>
+        {(isListening || !isTiny) && (
+          <SectionLabel color={isListening ? 'error' : undefined}>
+            {t(isListening ? 'dictation.listening' : 'compose.message')}
+          </SectionLabel>
+        )}
         {isListening ? <LevelBars /> : <OutgoingCounter />}
       </View>
       <MessageInput isListening={isListening} />

@@ -4,6 +4,7 @@ import { AppTextInput } from '../../components/AppTextInput';
 import { InterimText } from '../../components/dictation/InterimText';
 import { useDraft, useStores } from '../../context/StoresContext';
 import { isComposing } from '../../domain/draft/draftReducer';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
 
@@ -16,14 +17,18 @@ export function MessageInput({ isListening }) {
     isListening ? draft.selection : null,
   );
   const isReadOnly = !useDraft(isComposing);
+  const { isTiny } = useBreakpoints();
+  const variant = isTiny ? 'body' : 'message';
 
   return (
     <View style={styles.area}>
       <AppTextInput
         multiline
-        variant="message"
+        variant={variant}
         aria-label={t('compose.message')}
-        placeholder={t('compose.placeholder')}
+        placeholder={t(
+          isTiny ? 'dictation.placeholder' : 'compose.placeholder',
+        )}
         value={text}
         selection={requestedSelection}
         readOnly={isReadOnly}
@@ -44,7 +49,7 @@ export function MessageInput({ isListening }) {
         <InterimText
           text={text}
           selection={interimSelection}
-          variant="message"
+          variant={variant}
           contentStyle={styles.text}
         />
       )}

@@ -14,6 +14,7 @@ import { Icon } from '../../components/Icon';
 import { KeyChip, KeySheet } from '../../components/KeySelector';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useTheme } from '../../context/ThemeContext';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme/metrics';
 import { DecryptError, DecryptResult } from './DecryptResult';
 import { useDecryption } from './useDecryption';
@@ -21,6 +22,7 @@ import { useDecryption } from './useDecryption';
 export function DecryptForm({ keys }) {
   const { t } = useTranslation();
   const { isMotionReduced } = useTheme();
+  const { isVeryNarrow } = useBreakpoints();
   const decryption = useDecryption();
   const { input, errorCode, plaintexts } = decryption;
   const [chosenKeyId, setChosenKeyId] = useState(null);
@@ -59,7 +61,7 @@ export function DecryptForm({ keys }) {
             multiline
             variant="body"
             aria-label={t('decrypt.input')}
-            placeholder={t('decrypt.placeholder')}
+            placeholder={isVeryNarrow ? 'ENC1:…' : t('decrypt.placeholder')}
             value={input}
             onChangeText={decryption.changeInput}
             autoCapitalize="none"

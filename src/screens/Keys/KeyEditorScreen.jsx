@@ -31,10 +31,13 @@ export default function KeyEditorScreen({ route }) {
   });
   const { control } = form;
 
-  const saveKey = values =>
-    key
-      ? keyStore.updateKey({ id: key.id, ...values })
-      : keyStore.createKey(values);
+  // Correcting the first field can resolve a mismatch shown on the second.
+  function revalidateRepetition() {
+    if (form.getFieldState('repeatedPassphrase').invalid) {
+      form.trigger('repeatedPassphrase');
+    }
+  }
+
   const getSaveWarning = ({ passphrase }) =>
     key &&
     passphrase !== '' && {
@@ -50,13 +53,14 @@ export default function KeyEditorScreen({ route }) {
       namespace="keys"
       record={key}
       form={form}
-      onSave={saveKey}
+      onSave={values => keyStore.saveKey({ id: key?.id, ...values })}
       getSaveWarning={getSaveWarning}
     >
       <FormField control={control} name="label" label={t('keys.labelField')} />
       <FormField
         control={control}
         name="passphrase"
+        onChange={revalidateRepetition}
         Field={PassphraseField}
         label={t('keys.passphraseField')}
         hint={

@@ -5,7 +5,7 @@ import { RecordEditor } from '../../components/records/RecordEditor';
 import { useStores } from '../../context/StoresContext';
 import { phraseSchema } from '../../domain/formSchemas';
 import { MAX_PHRASE_BODY_LENGTH } from '../../domain/limits';
-import { insertPlaceholder } from '../../domain/placeholders';
+import { PLACEHOLDER, insertPlaceholder } from '../../domain/placeholders';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 export default function PhraseEditorScreen({ route }) {
@@ -41,6 +41,7 @@ export default function PhraseEditorScreen({ route }) {
         counterLimit={MAX_PHRASE_BODY_LENGTH}
         editAction={{
           label: t('phrases.insertBlank'),
+          shortText: PLACEHOLDER,
           icon: TextCursorInput,
           edit: insertPlaceholder,
         }}

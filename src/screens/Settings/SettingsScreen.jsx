@@ -18,6 +18,7 @@ import { Divider } from '../../components/Divider';
 import { LinkRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { StorageErrorNotice } from '../../components/StorageErrorNotice';
 import { useRecognitionLocale, useStores } from '../../context/StoresContext';
 import { ENDINGS } from '../../domain/endings';
 import { describeLocale } from '../../domain/locales';
@@ -65,6 +66,7 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen title={t('settings.title')}>
       <ScrollView contentContainerStyle={styles.content}>
+        <StorageErrorNotice />
         <Section title={t('settings.dictationSection')}>
           <LinkRow
             icon={Languages}

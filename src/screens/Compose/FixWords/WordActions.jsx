@@ -8,8 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, IconButton } from '../../../components/Button';
 import { UserText } from '../../../components/UserText';
-import { useInterimText } from '../../../context/StoresContext';
+import {
+  useInterimText,
+  useRecognitionLocale,
+} from '../../../context/StoresContext';
 import { useStyles } from '../../../context/ThemeContext';
+import { getScriptMarks } from '../../../domain/scriptMarks';
 import { truncateStart } from '../../../domain/text';
 import {
   appendComma,
@@ -31,8 +35,8 @@ const EDIT_BUTTONS = [
     icon: CaseSensitive,
     edit: toggleInitialCapital,
   },
-  { labelKey: 'fixWords.addComma', text: ',', edit: appendComma },
-  { labelKey: 'fixWords.addPeriod', text: '.', edit: appendPeriod },
+  { labelKey: 'fixWords.addComma', markName: 'comma', edit: appendComma },
+  { labelKey: 'fixWords.addPeriod', markName: 'period', edit: appendPeriod },
   {
     labelKey: 'fixWords.addLineBreak',
     icon: CornerDownLeft,
@@ -41,6 +45,7 @@ const EDIT_BUTTONS = [
 ];
 
 export function WordActions({
+  text,
   selection,
   dictation,
   canSelectMore,
@@ -49,8 +54,12 @@ export function WordActions({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isNarrow, isVeryNarrow } = useBreakpoints();
+  const { isNarrow, isTiny } = useBreakpoints();
   const { isListening, toggleListening } = dictation;
+  const marks = getScriptMarks({
+    text: text.slice(0, selection?.end),
+    locale: useRecognitionLocale(),
+  });
   const SelectMoreButton = isNarrow ? IconButton : Chip;
 
   return (
@@ -67,10 +76,11 @@ export function WordActions({
             onPress={selectMore}
             style={styles.wideButton}
           />
-          {EDIT_BUTTONS.map(({ labelKey, edit, ...buttonProps }) => (
+          {EDIT_BUTTONS.map(({ labelKey, icon, markName, edit }) => (
             <IconButton
               key={labelKey}
-              {...buttonProps}
+              icon={icon}
+              text={marks[markName] ?? ''}
               label={t(labelKey)}
               variant="outlined"
               disabled={!selection}
@@ -91,7 +101,7 @@ export function WordActions({
         />
         <Button
           label={t(isListening ? 'dictation.stop' : 'fixWords.sayAgain')}
-          text={isVeryNarrow ? '' : undefined}
+          text={isTiny ? '' : undefined}
           icon={isListening ? Square : Mic}
           iconProps={{ isFilled: isListening }}
           variant={isListening ? 'danger' : 'primary'}

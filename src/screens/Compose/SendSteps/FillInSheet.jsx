@@ -88,7 +88,7 @@ export function FillInSheet({ text, onCancel }) {
       </ScrollView>
       <ContinueButton
         control={control}
-        onPress={() => handleSubmit(completeFilling)()}
+        onPress={handleSubmit(completeFilling)}
         style={styles.button}
       />
     </Sheet>
