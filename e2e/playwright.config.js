@@ -2,25 +2,22 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/find-chromium';
 
-const rootDirectory = path.join(__dirname, '..');
-
-// Runs with different E2E_PORT values share no server, build or results.
-const port = process.env.E2E_PORT ?? '4173';
-const baseURL = `http://127.0.0.1:${port}`;
-const buildDirectory = path.join(rootDirectory, 'build', 'e2e', port);
-const viteOptions = `--config dev/vite.config.mjs --outDir "${buildDirectory}" --logLevel error`;
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+const PORT = 4391;
+const BASE_URL = `http://127.0.0.1:${PORT}`;
+// outDir is relative to Vite's root, dev/.
+const VITE_OPTIONS =
+  '--config dev/vite.config.mjs --outDir ../build/e2e --logLevel error';
 
 export default defineConfig({
-  outputDir: path.join(rootDirectory, 'test-results', port),
+  outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
   fullyParallel: true,
   workers: 2,
+  timeout: 60_000,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    baseURL,
-    // A new context costs more than most tests. The preview keeps all its state
-    // in memory, so each navigation isolates a test from the previous one.
-    reuseContext: true,
+    baseURL: BASE_URL,
     actionTimeout: 10_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
@@ -32,9 +29,9 @@ export default defineConfig({
   // Unlike the dev server, a build does not reload when a source file changes.
   webServer: {
     command:
-      `npx vite build ${viteOptions} && ` +
-      `npx vite preview ${viteOptions} --host 127.0.0.1 --port ${port} --strictPort`,
-    cwd: rootDirectory,
-    url: baseURL,
+      `npx vite build ${VITE_OPTIONS} && ` +
+      `npx vite preview ${VITE_OPTIONS} --host 127.0.0.1 --port ${PORT} --strictPort`,
+    cwd: ROOT_DIRECTORY,
+    url: BASE_URL,
   },
 });

@@ -117,6 +117,7 @@ export class AppDriver extends Region {
 
   /** Swipes the row of `element` from its center toward the start edge. */
   async swipeRow(element) {
+    await element.scrollIntoViewIfNeeded();
     await waitForAnimations(this.page);
     const { y, height } = await element.boundingBox();
     const point = { x: this.variant.viewport.width / 2, y: y + height / 2 };
@@ -128,6 +129,8 @@ export class AppDriver extends Region {
       point.x += this.isRightToLeft ? SWIPE_STEP_WIDTH : -SWIPE_STEP_WIDTH;
       await dispatchTouch('touchMove', [point]);
     }
+    // Releasing in motion starts a fling, and Chromium then suppresses the next tap.
+    await waitForAnimations(this.page);
     await dispatchTouch('touchEnd', []);
   }
 
