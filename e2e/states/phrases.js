@@ -26,8 +26,10 @@ export const PHRASE_STATES = [
     name: 'phrases-editor-keyboard',
     async runSteps(app) {
       await openExistingRecord(app, PHRASE_LIST);
-      await app.openKeyboard(app.getField('phrases.bodyField'));
-      await expect(app.getButton('common.delete')).toBeHidden();
+      const bodyField = app.getField('phrases.bodyField');
+      await app.openKeyboard(bodyField);
+      await expect(bodyField).toBeInViewport();
+      await expect(app.getButton('common.save')).toBeInViewport({ ratio: 1 });
     },
   },
 ];
