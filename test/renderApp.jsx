@@ -1,10 +1,17 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../src/App';
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/domain/limits';
 import { createFakeServices } from './fakes/services';
 
+export function setWindowSize(width, height) {
+  const metrics = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
+  setWindowSize(390, 844);
 });
 
 /** Runs the promises, animations and timers that are due within `durationMs`. */

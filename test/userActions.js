@@ -62,3 +62,29 @@ export async function dictateText(
   act(() => speech.emitFinal(text));
   await advanceTime();
 }
+
+/** A double tap whose taps are 150 ms apart, so the first one's write ends. */
+export async function pressTwice(element) {
+  fireEvent.press(element);
+  await advanceTime(150);
+  await pressElement(element);
+}
+
+export function getField(label) {
+  return screen.getByLabelText(label);
+}
+
+export function queryHeading(name) {
+  return screen.queryByRole('heading', { name });
+}
+
+/** Every field's microphone has the same name; its hint is the field's label. */
+export function getMicrophone(fieldLabel) {
+  return screen
+    .getAllByRole('button', { name: 'Start dictation' })
+    .find(({ props }) => props.accessibilityHint === fieldLabel);
+}
+
+export function dictateIntoField(speech, fieldLabel, text) {
+  return dictateText(speech, text, getMicrophone(fieldLabel));
+}

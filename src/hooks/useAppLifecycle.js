@@ -16,6 +16,7 @@ export function useAppLifecycle() {
       dictationStore.setAppState(appState);
       if (appState === 'active') {
         messengerStore.checkInstalled();
+        stores.sendSequence.refreshFix();
       }
     });
     return () => subscription.remove();

@@ -6,7 +6,10 @@ function createResolver(schema) {
   return async values => {
     try {
       return {
-        values: await schema.validate(values, { abortEarly: false }),
+        values: await schema.validate(values, {
+          abortEarly: false,
+          disableStackTrace: true,
+        }),
         errors: {},
       };
     } catch (validationError) {

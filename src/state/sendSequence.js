@@ -73,6 +73,12 @@ export function createSendSequence({
     completeFilling: placeholderValues =>
       advanceSequence({ type: 'fillingCompleted', placeholderValues }),
     retryLocation: () => advanceSequence({ type: 'locationRetried' }),
+    /** Replaces a fix that awaits confirmation, as the phone may have moved. */
+    refreshFix() {
+      if (draftStore.getState().location?.fix) {
+        advanceSequence({ type: 'locationRetried' });
+      }
+    },
     sendWithLocation: () =>
       advanceSequence(
         { type: 'locationDecided' },

@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FINAL_RESULT_TIMEOUT_MS } from '../fakes/speechService';
-import { pressTwice } from '../records/recordActions';
 import { advanceTime, renderApp } from '../renderApp';
-import { dictateText, getButton, pressButton, typeText } from '../userActions';
+import {
+  dictateText,
+  getButton,
+  pressButton,
+  pressTwice,
+  typeText,
+} from '../userActions';
 import {
   emitFinal,
   emitPartial,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { suspendMethod } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import { renderApp } from '../renderApp';
 import {
   changeAppState,

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { renderApp } from '../renderApp';
+import { renderApp, setWindowSize } from '../renderApp';
 import {
   changeAppState,
   getButton,
@@ -18,19 +17,18 @@ import {
   renderDraft,
 } from './composeActions';
 
-function setWindowSize(width, height) {
-  const metrics = { width, height, scale: 2, fontScale: 1 };
-  Dimensions.set({ window: metrics, screen: metrics });
-}
-
-// Jest's default window has fontScale 2, whose layout is compact in any case.
-beforeEach(() => setWindowSize(390, 844));
-
 test('the tab bar is hidden only while the keyboard is open', async () => {
   await renderApp();
   await showKeyboard();
   expect(screen.queryByLabelText('Phrases')).toBeNull();
   await hideKeyboard();
+  expect(screen.getByLabelText('Phrases')).toBeVisible();
+});
+
+test('Hide keyboard brings the tab bar back', async () => {
+  await renderApp();
+  await showKeyboard();
+  await pressButton('Hide keyboard');
   expect(screen.getByLabelText('Phrases')).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { enterNewKey } from '../records/keyActions';
-import { getField } from '../records/recordActions';
 import {
+  getField,
   pressButton,
   pressElement,
   pressRadio,

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import {
-  deleteRow,
-  getField,
-  openList,
-  suspendMethod,
-} from '../records/recordActions';
+import { deleteRow, openList } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import {
   changeAppState,
   getButton,
+  getField,
   openTab,
   pressButton,
   pressElement,

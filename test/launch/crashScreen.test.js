@@ -1,4 +1,3 @@
-import { queryHeading } from '../records/recordActions';
 import { renderApp } from '../renderApp';
 import {
   getButton,
@@ -6,6 +5,7 @@ import {
   openTab,
   pressButton,
   pressRadio,
+  queryHeading,
   typeText,
 } from '../userActions';
 

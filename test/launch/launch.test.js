@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { TRANSLATIONS } from '../../src/i18n/i18n';
 import { PALETTES } from '../../src/theme/palettes';
 import { createFakeServices } from '../fakes/services';
-import { getRowNames, suspendMethod } from '../records/recordActions';
+import { getRowNames } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import { launchApp, renderApp, restartApp } from '../renderApp';
 import {
   dictateText,

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/services';
-import { getField, getRowNames, openList } from '../records/recordActions';
+import { getRowNames, openList } from '../records/recordActions';
 import { launchApp } from '../renderApp';
 import {
   dictateText,
   getButton,
+  getField,
   getMessageInput,
   openTab,
   pressButton,

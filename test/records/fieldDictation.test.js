@@ -2,18 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '../renderApp';
 import {
   changeAppState,
+  dictateIntoField,
+  getField,
   getMessageInput,
+  getMicrophone,
   openTab,
   pressButton,
   pressElement,
   typeText,
 } from '../userActions';
-import {
-  dictateIntoField,
-  getField,
-  getMicrophone,
-  openList,
-} from './recordActions';
+import { openList } from './recordActions';
 
 const TITLE_FIELD = 'Title (optional)';
 const STORED_DATA = {

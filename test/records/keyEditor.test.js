@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from '../userActions';
+import { getField, getMicrophone, pressButton, typeText } from '../userActions';
 import {
   FAMILY_KEY,
   NEW_PASSPHRASE,
@@ -8,7 +8,7 @@ import {
   getPassphrases,
   renderKeys,
 } from './keyActions';
-import { getField, getMicrophone, getRowNames } from './recordActions';
+import { getRowNames } from './recordActions';
 
 const PASSPHRASE_FIELDS = ['Passphrase', 'Repeat passphrase'];
 const MISMATCH_TEXT = 'The two passphrases are different.';

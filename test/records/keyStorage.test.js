@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/services';
 import { launchApp, renderApp, restartApp } from '../renderApp';
-import { pressButton, typeText } from '../userActions';
+import { pressButton, queryHeading, typeText } from '../userActions';
 import {
   FAMILY_KEY,
   NEW_PASSPHRASE,
@@ -15,7 +15,6 @@ import {
   deleteRow,
   getRowNames,
   openList,
-  queryHeading,
 } from './recordActions';
 
 function copyStoredData({ storage, secrets }) {

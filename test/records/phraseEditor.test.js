@@ -1,22 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp, restartApp } from '../renderApp';
 import {
+  dictateIntoField,
   getButton,
+  getField,
   getMessageInput,
+  getMicrophone,
   openTab,
   pressAndroidBack,
   pressButton,
   pressElement,
+  queryHeading,
   typeText,
 } from '../userActions';
-import {
-  dictateIntoField,
-  getField,
-  getMicrophone,
-  getRowNames,
-  queryHeading,
-  suspendMethod,
-} from './recordActions';
+import { getRowNames } from './recordActions';
+import { suspendMethod } from '../suspendMethod';
 
 const TITLE_FIELD = 'Title (optional)';
 const DISCARD_TITLE = 'Discard your changes?';

@@ -1,17 +1,14 @@
 import { renderApp, restartApp } from '../renderApp';
 import {
+  dictateIntoField,
+  getField,
   getMessageInput,
   openTab,
   pressButton,
+  queryHeading,
   typeText,
 } from '../userActions';
-import {
-  deleteRow,
-  dictateIntoField,
-  getField,
-  getRowNames,
-  queryHeading,
-} from './recordActions';
+import { deleteRow, getRowNames } from './recordActions';
 
 const SEARCH_FIELD = 'Search phrases';
 const PHRASES = [

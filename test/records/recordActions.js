@@ -1,13 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { advanceTime } from '../renderApp';
-import {
-  dictateText,
-  getButton,
-  openTab,
-  pressButton,
-  pressElement,
-} from '../userActions';
+import { getButton, openTab, pressButton } from '../userActions';
 
 export const WRITE_FAILURE_TEXT = /^The change was not saved/;
 
@@ -59,50 +53,4 @@ export async function swipeRow(rowName) {
     },
   });
   await advanceTime();
-}
-
-/** A double tap whose taps are 150 ms apart, so the first one's write ends. */
-export async function pressTwice(element) {
-  fireEvent.press(element);
-  await advanceTime(150);
-  await pressElement(element);
-}
-
-export function getField(label) {
-  return screen.getByLabelText(label);
-}
-
-export function queryHeading(name) {
-  return screen.queryByRole('heading', { name });
-}
-
-/** Every field's microphone has the same name; its hint is the field's label. */
-export function getMicrophone(fieldLabel) {
-  return screen
-    .getAllByRole('button', { name: 'Start dictation' })
-    .find(({ props }) => props.accessibilityHint === fieldLabel);
-}
-
-export function dictateIntoField(speech, fieldLabel, text) {
-  return dictateText(speech, text, getMicrophone(fieldLabel));
-}
-
-/** Holds each call of `service[methodName]` until the returned function runs. */
-export function suspendMethod(service, methodName) {
-  const method = service[methodName];
-  let resolveSuspension;
-  const suspension = new Promise(resolve => {
-    resolveSuspension = resolve;
-  });
-  const results = [];
-  service[methodName] = (...parameters) => {
-    results.push(suspension.then(() => method(...parameters)));
-    return results.at(-1);
-  };
-
-  return async function resumeMethod() {
-    resolveSuspension();
-    await act(() => Promise.allSettled(results));
-    await advanceTime();
-  };
 }

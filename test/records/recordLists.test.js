@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../renderApp';
 import {
+  getField,
   pressAndroidBack,
   pressButton,
   pressElement,
   queryButton,
+  queryHeading,
   typeText,
 } from '../userActions';
 import {
   WRITE_FAILURE_TEXT,
   chooseRowAction,
   deleteRow,
-  getField,
   getRowNames,
   openList,
-  queryHeading,
   swipeRow,
 } from './recordActions';
 

@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   pressSwitch,
+  pressTwice,
   queryButton,
   typeText,
 } from '../userActions';
@@ -17,7 +18,6 @@ import {
   getRowNames,
   openList,
   openRowMenu,
-  pressTwice,
 } from './recordActions';
 
 const BANANA_RULE = { spoken: 'banana', replacement: 'meeting at 5' };

@@ -9,7 +9,8 @@ import {
   MATCHING_KEY,
   OTHER_KEY,
 } from '../decrypt/decryptActions';
-import { deleteRow, openList, suspendMethod } from '../records/recordActions';
+import { deleteRow, openList } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import { restartApp } from '../renderApp';
 import {
   getButton,

@@ -5,12 +5,12 @@ import {
   renderDraft,
   SHEET_DISMISSALS,
 } from '../compose/composeActions';
-import { pressTwice } from '../records/recordActions';
 import {
   dictateText,
   getButton,
   pressButton,
   pressElement,
+  pressTwice,
   queryButton,
   typeText,
 } from '../userActions';
@@ -157,4 +157,14 @@ describe('the draft and its values are kept', () => {
     expect(screen.getByText(/Remove 28 characters/)).toBeVisible();
     await verifyReopenedValues(messenger, values);
   });
+});
+
+test('values do not carry over to a message typed after erasing the text', async () => {
+  await renderFillIn('Hi **');
+  await typePlaceholderValues('Ana');
+  await pressButton('Close');
+  await typeText('Message', '');
+  await typeText('Message', 'Pay ** euros');
+  await pressButton('Send');
+  expect(getPlaceholderValues()).toEqual(['']);
 });

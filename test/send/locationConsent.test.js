@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getMessageText, renderDraft } from '../compose/composeActions';
-import { getButton, openTab, pressButton, pressSwitch } from '../userActions';
+import {
+  changeAppState,
+  getButton,
+  openTab,
+  pressButton,
+  pressSwitch,
+} from '../userActions';
 import {
   getPlaceholderValues,
   ORDER_TEMPLATE,
@@ -99,4 +105,14 @@ test('a link that exceeds the length limit blocks the handoff', async () => {
   expect(screen.getByText(/Remove 1 character\./)).toBeVisible();
   expect(messenger.sentTexts).toEqual([]);
   expect(getMessageText()).toBe(text);
+});
+
+test('an unconfirmed fix is discarded on return to the foreground', async () => {
+  const { location } = await renderLocationDraft('hello');
+  await pressButton('Send');
+  location.result = 'pending';
+  await changeAppState('background');
+  await changeAppState('active');
+  expect(location.requestCount).toBe(2);
+  expect(getButton('Send with location')).toBeDisabled();
 });

@@ -4,13 +4,13 @@ import {
   PERMISSION_PROMPT_APP_STATE,
 } from '../compose/composeActions';
 import { SAMPLE_FIX } from '../fakes/locationService';
-import { pressTwice } from '../records/recordActions';
 import { advanceTime } from '../renderApp';
 import {
   changeAppState,
   getButton,
   pressAndroidBack,
   pressButton,
+  pressTwice,
   queryButton,
 } from '../userActions';
 import { renderLocationDraft, SAMPLE_MAP_LINK } from './sendActions';

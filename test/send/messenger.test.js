@@ -5,7 +5,7 @@ import {
   renderDraft,
 } from '../compose/composeActions';
 import { createFakeServices } from '../fakes/services';
-import { pressTwice, suspendMethod } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import { advanceTime, launchApp, renderApp } from '../renderApp';
 import {
   changeAppState,
@@ -14,6 +14,7 @@ import {
   getMessageInput,
   openTab,
   pressButton,
+  pressTwice,
   queryButton,
 } from '../userActions';
 import { MESSENGER_NOTICE } from './sendActions';

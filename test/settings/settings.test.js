@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 import { PALETTES } from '../../src/theme/palettes';
-import {
-  WRITE_FAILURE_TEXT,
-  pressTwice,
-  queryHeading,
-} from '../records/recordActions';
+import { WRITE_FAILURE_TEXT } from '../records/recordActions';
 import { renderApp, restartApp } from '../renderApp';
 import {
   getButton,
@@ -14,6 +10,8 @@ import {
   pressButton,
   pressRadio,
   pressSwitch,
+  pressTwice,
+  queryHeading,
 } from '../userActions';
 
 const LOCATION_SWITCH = /^Location sharing/;

@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/services';
-import {
-  WRITE_FAILURE_TEXT,
-  dictateIntoField,
-  queryHeading,
-  suspendMethod,
-} from '../records/recordActions';
+import { WRITE_FAILURE_TEXT } from '../records/recordActions';
+import { suspendMethod } from '../suspendMethod';
 import { launchApp, restartApp } from '../renderApp';
 import {
+  dictateIntoField,
   getButton,
   getMessageInput,
   openTab,
   pressButton,
   pressRadio,
+  queryHeading,
   typeText,
 } from '../userActions';
 

@@ -3,6 +3,7 @@ import * as send from './sendTransitions';
 
 const EDITABLE = ['idle', 'editing'];
 const COMPOSING = [...EDITABLE, 'listening'];
+const ALL_STATUSES = [...COMPOSING, 'filling', 'confirmingLocation', 'sending'];
 
 /** For each action type: the statuses it is valid in, and its transition. */
 const TRANSITIONS = {
@@ -19,7 +20,7 @@ const TRANSITIONS = {
   listeningEnded: [['listening'], edit.endListening],
 
   keySelected: [COMPOSING, send.selectKey],
-  locationToggled: [[...COMPOSING, 'sending'], send.toggleLocation],
+  locationToggled: [ALL_STATUSES, send.toggleLocation],
   sendRequested: [['editing'], send.requestSend],
   placeholderValuesChanged: [['filling'], send.changePlaceholderValues],
   fillingCompleted: [['filling'], send.completeFilling],

@@ -1,4 +1,5 @@
-import { MAX_DRAFT_LENGTH } from '../limits';
+import { MAX_DRAFT_LENGTH, MAX_PLACEHOLDER_COUNT } from '../limits';
+import { countPlaceholders } from '../placeholders';
 import { createCursor, getSelectionAfterTyping } from '../selection';
 import { insertTranscript } from '../transcript';
 import { deletePreviousWord } from '../wordEdits';
@@ -8,16 +9,26 @@ const MAX_UNDO_STEP_COUNT = 100;
 const TYPING_BURST_GAP_MS = 2000;
 const MAX_BURST_DELETION_LENGTH = 10;
 
+function findLimitError(text) {
+  if (text.length > MAX_DRAFT_LENGTH) {
+    return { code: 'draft-too-long', count: MAX_DRAFT_LENGTH };
+  }
+  if (countPlaceholders(text) > MAX_PLACEHOLDER_COUNT) {
+    return { code: 'too-many-placeholders', count: MAX_PLACEHOLDER_COUNT };
+  }
+  return null;
+}
+
 /** Applies `changes.text` as a new undo step, or as part of the open one. */
 function commitText(draft, changes, extendsUndoStep = false) {
-  if (changes.text.length > MAX_DRAFT_LENGTH) {
-    return {
-      ...draft,
-      error: { code: 'draft-too-long', count: MAX_DRAFT_LENGTH },
-    };
+  const error = findLimitError(changes.text);
+  if (error) {
+    return { ...draft, error };
   }
   const { text, selection, placeholderValues, undoStack } = draft;
-  const isUnchanged = changes.text === text;
+  const discardsValues =
+    'placeholderValues' in changes && placeholderValues.length > 0;
+  const isUnchanged = changes.text === text && !discardsValues;
   return {
     ...draft,
     appliedRules: [],
@@ -27,7 +38,11 @@ function commitText(draft, changes, extendsUndoStep = false) {
       draft.status === 'listening'
         ? 'listening'
         : getEditingStatus(changes.text),
-    attachLocation: draft.attachLocation && changes.text !== '',
+    // An emptied draft is a new draft.
+    ...(changes.text === '' && {
+      attachLocation: false,
+      placeholderValues: [],
+    }),
     error: null,
     undoGroup: isUnchanged ? draft.undoGroup : (changes.undoGroup ?? null),
     undoStack:

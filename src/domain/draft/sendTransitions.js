@@ -1,4 +1,3 @@
-import { MAX_PLACEHOLDER_COUNT } from '../limits';
 import { countExcessCharacters } from '../outgoing';
 import { countPlaceholders } from '../placeholders';
 import { isBlank } from '../text';
@@ -12,13 +11,7 @@ export function findTextError({ text, keyId }) {
     return { code: 'empty' };
   }
   const excessCount = countExcessCharacters(text, keyId !== null);
-  if (excessCount > 0) {
-    return { code: 'too-long', count: excessCount };
-  }
-  if (countPlaceholders(text) > MAX_PLACEHOLDER_COUNT) {
-    return { code: 'too-many-placeholders', count: MAX_PLACEHOLDER_COUNT };
-  }
-  return null;
+  return excessCount > 0 ? { code: 'too-long', count: excessCount } : null;
 }
 
 function advanceAfterFilling(draft) {

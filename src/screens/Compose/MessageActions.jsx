@@ -4,10 +4,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import History from 'lucide-react-native/icons/history';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardToolbar } from '../../components/CardToolbar';
 import { useDraft, useStores } from '../../context/StoresContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { SPACING } from '../../theme/metrics';
 
 export function MessageActions({ onFixWords }) {
@@ -17,9 +18,27 @@ export function MessageActions({ onFixWords }) {
   const isEmpty = useDraft(draft => draft.text === '');
   const canRestore = useDraft(draft => draft.lastMessage !== null);
 
-  if (isEmpty) {
-    return (
-      canRestore && (
+  // Clear and Restore replace each other in the same position.
+  const isGuarded = useDoubleTapGuard(isEmpty) && canRestore;
+
+  const actions = [
+    { label: t('fixWords.title'), icon: SpellCheck, onPress: onFixWords },
+    {
+      label: t('common.save'),
+      icon: BookmarkPlus,
+      onPress: () =>
+        navigation.navigate('PhraseEditor', { initialBody: getState().text }),
+    },
+    {
+      label: t('common.clear'),
+      icon: Eraser,
+      onPress: () => dispatch({ type: 'textReplaced', text: '' }),
+    },
+  ];
+  return (
+    <View style={isGuarded && styles.inert}>
+      {!isEmpty && <CardToolbar actions={actions} />}
+      {isEmpty && canRestore && (
         <Button
           label={t('compose.restore')}
           icon={History}
@@ -27,31 +46,12 @@ export function MessageActions({ onFixWords }) {
           onPress={() => dispatch({ type: 'lastMessageRestored' })}
           style={styles.restoreButton}
         />
-      )
-    );
-  }
-  return (
-    <CardToolbar
-      actions={[
-        { label: t('fixWords.title'), icon: SpellCheck, onPress: onFixWords },
-        {
-          label: t('common.save'),
-          icon: BookmarkPlus,
-          onPress: () =>
-            navigation.navigate('PhraseEditor', {
-              initialBody: getState().text,
-            }),
-        },
-        {
-          label: t('common.clear'),
-          icon: Eraser,
-          onPress: () => dispatch({ type: 'textReplaced', text: '' }),
-        },
-      ]}
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   restoreButton: { margin: SPACING.md, marginTop: 0 },
 });

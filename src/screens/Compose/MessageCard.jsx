@@ -1,6 +1,8 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Counter } from '../../components/Counter';
 import { InlineError } from '../../components/InlineError';
@@ -11,6 +13,7 @@ import { findTextError } from '../../domain/draft/sendTransitions';
 import { MAX_OUTGOING_LENGTH } from '../../domain/limits';
 import { getOutgoingLength } from '../../domain/outgoing';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { SPACING } from '../../theme/metrics';
 import { AppliedReplacements } from './AppliedReplacements';
 import { LevelBars } from './LevelBars';
@@ -22,16 +25,29 @@ import { MessageInput } from './MessageInput';
 export function MessageCard({ isListening, hasToolbar, onFixWords }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isKeyboardVisible = useKeyboardVisible();
   const { isTiny } = useBreakpoints();
   return (
     <Card style={[styles.card, isListening && styles.listeningCard]}>
       <View style={styles.header}>
         {(isListening || !isTiny) && (
-          <SectionLabel color={isListening ? 'error' : undefined}>
+          <SectionLabel
+            style={styles.label}
+            color={isListening ? 'error' : undefined}
+          >
             {t(isListening ? 'dictation.listening' : 'compose.message')}
           </SectionLabel>
         )}
         {isListening ? <LevelBars /> : <OutgoingCounter />}
+        {isKeyboardVisible && (
+          <IconButton
+            label={t('compose.hideKeyboard')}
+            icon={KeyboardOff}
+            variant="primaryText"
+            onPress={() => Keyboard.dismiss()}
+            style={styles.keyboardButton}
+          />
+        )}
       </View>
       <MessageInput isListening={isListening} />
       <DraftError style={styles.note} />
@@ -78,6 +94,12 @@ const createStyles = colors =>
       columnGap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
       paddingTop: SPACING.md,
+    },
+    label: { marginEnd: 'auto' },
+    keyboardButton: {
+      marginTop: -SPACING.md,
+      marginBottom: -SPACING.sm,
+      marginEnd: -SPACING.md,
     },
     note: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   });

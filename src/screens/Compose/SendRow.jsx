@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraft, useSetting, useStores } from '../../context/StoresContext';
 import { findTextError } from '../../domain/draft/sendTransitions';
@@ -38,6 +38,11 @@ export function SendRow() {
   const blockReason = useBlockReason();
   const isBlocked = blockReason !== null;
 
+  function explainBlock() {
+    Keyboard.dismiss();
+    toastStore.showToast(blockReason, 'error');
+  }
+
   return (
     <View style={styles.row}>
       {ENDINGS.map(ending => (
@@ -57,7 +62,7 @@ export function SendRow() {
           testID="blocked-send-row"
           aria-hidden
           tabIndex={-1}
-          onPress={() => toastStore.showToast(blockReason, 'error')}
+          onPress={explainBlock}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -79,6 +79,7 @@ export function WordActions({
           {EDIT_BUTTONS.map(({ labelKey, icon, markName, edit }) => (
             <IconButton
               key={labelKey}
+              isToggle
               icon={icon}
               text={marks[markName] ?? ''}
               label={t(labelKey)}

@@ -5,7 +5,8 @@ import {
   useStores,
 } from '../../../context/StoresContext';
 import { isEditable } from '../../../domain/draft/draftReducer';
-import { createCursor, hasOverlap } from '../../../domain/selection';
+import { hasOverlap } from '../../../domain/selection';
+import { insertTranscript } from '../../../domain/transcript';
 import { trimPunctuation } from '../../../domain/wordEdits';
 import { findWordRanges } from '../../../domain/words';
 import { useDraftDictation } from '../useDraftDictation';
@@ -33,22 +34,26 @@ export function useWordSelection() {
   );
   const nextWord = selection && words.find(word => word.start >= selection.end);
 
-  // With "Keep listening", results after the first continue where it ended.
-  const continuationCursor = useRef(null);
+  // With "Keep listening", each result continues where the previous one ended.
+  const targetRange = useRef(null);
   const dictation = useDraftDictation({
     requiresFinalResult: true,
     onStart() {
-      continuationCursor.current = null;
+      targetRange.current = trimPunctuation(text, selection);
       return dispatch({ type: 'listeningStarted' });
     },
     onTranscript(result) {
-      const previousText = getState().text;
-      const range =
-        continuationCursor.current ?? trimPunctuation(previousText, selection);
+      const range = targetRange.current;
+      targetRange.current = insertTranscript({
+        ...result,
+        text: getState().text,
+        selection: range,
+      }).selection;
       dispatch({ type: 'transcriptReceived', ...result, range });
-      const end = range.end + getState().text.length - previousText.length;
-      continuationCursor.current = createCursor(end);
-      setSelectedRange({ start: selection.start, end });
+      setSelectedRange({
+        start: (selection ?? range).start,
+        end: targetRange.current.end,
+      });
     },
   });
 
@@ -78,6 +83,7 @@ export function useWordSelection() {
     undoEdit() {
       dispatch({ type: 'undoRequested' });
       setSelectedRange(null);
+      dictation.dismissError();
     },
   };
 }
