@@ -9,8 +9,8 @@
   </head>
   <body>
     <main id="root"></main>
-    <template id="workbench">
-      <div class="workbench">
+    <template id="control-panel">
+      <div class="control-panel">
         <iframe title="Sayso"></iframe>
         <form>
           <h1>Sayso preview</h1>
@@ -21,7 +21,7 @@
           <label
             >Text to be heard
             <textarea
-              name="heardText"
+              name="transcript"
               rows="3"
               dir="auto"
               placeholder="A sample sentence"

@@ -1,12 +1,12 @@
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { createFakeServices } from '../test/fakes/services';
-import { showWorkbench } from './workbench';
+import { showControlPanel } from './controlPanel';
 import { DATASETS } from './datasets';
 import { emulatePhone } from './phoneEmulation';
 import { addSampleSpeech } from './sampleSpeech';
 
-const MIN_WORKBENCH_WIDTH = 800;
+const MIN_CONTROL_PANEL_WIDTH = 800;
 
 async function startApp() {
   const {
@@ -28,7 +28,7 @@ async function startApp() {
     interfaceLanguage,
     fontScale: Number(fontScale),
   });
-  // Lets the workbench and browser tests configure the fakes before the launch.
+  // Lets the control panel and browser tests configure the fakes before the launch.
   window.parent.dispatchEvent(
     new window.CustomEvent('servicescreated', { detail: services }),
   );
@@ -44,8 +44,8 @@ async function startApp() {
   });
 }
 
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
-  showWorkbench();
+if (window.innerWidth >= MIN_CONTROL_PANEL_WIDTH) {
+  showControlPanel();
 } else {
   startApp();
 }

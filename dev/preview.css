@@ -18,14 +18,14 @@ body {
 }
 
 /* A phone draws no focus outline in a text input and no permanent scrollbar. */
-body:not(:has(.workbench)) * {
+body:not(:has(.control-panel)) * {
   scrollbar-width: none;
 }
-body:not(:has(.workbench)) :is(input, textarea) {
+body:not(:has(.control-panel)) :is(input, textarea) {
   outline: none;
 }
 
-.workbench {
+.control-panel {
   display: flex;
   flex: 1;
   gap: 48px;
@@ -37,32 +37,32 @@ body:not(:has(.workbench)) :is(input, textarea) {
     15px/1.4 system-ui,
     sans-serif;
 }
-.workbench iframe {
+.control-panel iframe {
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 48px);
   border: 8px solid #0f172a;
   border-radius: 32px;
 }
-.workbench form {
+.control-panel form {
   display: grid;
   gap: 16px;
   width: 300px;
   max-height: 100vh;
   overflow: auto;
 }
-.workbench :is(h1, p) {
+.control-panel :is(h1, p) {
   margin: 0;
 }
-.workbench label {
+.control-panel label {
   display: grid;
   gap: 4px;
   font-weight: 600;
 }
-.workbench label.inline {
+.control-panel label.inline {
   display: flex;
 }
-.workbench :is(textarea, select) {
+.control-panel :is(textarea, select) {
   padding: 10px;
   border: 0;
   border-radius: 10px;

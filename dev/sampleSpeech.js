@@ -13,18 +13,18 @@ const SENTENCES = {
 };
 
 /**
- * Makes the fake recognizer stream `speech.heardText`, or a sentence in the
+ * Makes the fake recognizer stream `speech.transcript`, or a sentence in the
  * recognition language, or fail with `speech.errorCode`.
  */
 export function addSampleSpeech(speech) {
   const { start, cancel } = speech;
   let timer;
-  let heardWords = [];
+  let emittedWords = [];
 
   function emitResult() {
     clearInterval(timer);
-    if (heardWords.length > 0) {
-      speech.emitFinal(heardWords.join(' '));
+    if (emittedWords.length > 0) {
+      speech.emitFinal(emittedWords.join(' '));
     } else {
       speech.emitError(speech.errorCode || 'no-speech');
     }
@@ -32,22 +32,22 @@ export function addSampleSpeech(speech) {
 
   function streamWords(words) {
     clearInterval(timer);
-    heardWords = [];
+    emittedWords = [];
     timer = setInterval(() => {
-      if (speech.errorCode || heardWords.length === words.length) {
+      if (speech.errorCode || emittedWords.length === words.length) {
         emitResult();
         return;
       }
-      heardWords = words.slice(0, heardWords.length + 1);
-      speech.emitVolume(Math.min(heardWords.at(-1).length / 7, 1));
-      speech.emitPartial(heardWords.join(' '));
+      emittedWords = words.slice(0, emittedWords.length + 1);
+      speech.emitVolume(Math.min(emittedWords.at(-1).length / 7, 1));
+      speech.emitPartial(emittedWords.join(' '));
     }, WORD_INTERVAL_MS);
   }
 
   Object.assign(speech, {
     start(locale) {
       const sentence =
-        speech.heardText || (SENTENCES[locale.split('-')[0]] ?? SENTENCES.en);
+        speech.transcript || (SENTENCES[locale.split('-')[0]] ?? SENTENCES.en);
       streamWords(sentence.split(' '));
       return start(locale);
     },

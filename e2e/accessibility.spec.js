@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { ALL_STATES } from './states';
 import { findSmallTargets, findWcagViolations } from './support/audits';
-import { catalogTest as test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { waitForAnimations } from './support/waitForAnimations';
 
 for (const state of ALL_STATES) {

@@ -3,7 +3,7 @@ import { MAIN_STATES } from './states';
 import { FULL_WINDOW_COMPOSE_STATES } from './states/compose';
 import { findHorizontalOverflow } from './support/audits';
 import { getMainControls } from './support/composeActions';
-import { catalogTest as test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { waitForAnimations } from './support/waitForAnimations';
 
 // A swiped row leaves the window by design.

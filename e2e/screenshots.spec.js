@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { ALL_STATES, MAIN_STATES } from './states';
-import { catalogTest as test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { THEME_VARIANT_NAMES, VARIANTS } from './support/variants';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'build', 'screenshots');

@@ -56,6 +56,16 @@ export const FULL_WINDOW_COMPOSE_STATES = [
     },
   },
   {
+    name: 'compose-redo-offered',
+    isMain: true,
+    async runSteps(app) {
+      await dictateSampleMessage(app);
+      await app.tapButton('common.deleteWord');
+      await app.tapButton('compose.undo');
+      await expect(app.getButton('compose.redo')).toBeVisible();
+    },
+  },
+  {
     name: 'compose-editing',
     isMain: true,
     async runSteps(app) {

@@ -54,6 +54,26 @@ export const FIX_WORDS_STATES = [
     },
   },
   {
+    name: 'fix-words-no-speech',
+    isMain: true,
+    async runSteps(app) {
+      await selectWrongWord(app);
+      await app.startDictation(app.overlay.getButton('fixWords.sayAgain'));
+      await app.evaluateFakes(({ speech }) => speech.emitError('no-speech'));
+      await app.overlay.expectText('speechErrors.no-speech.title');
+    },
+  },
+  {
+    name: 'fix-words-redo-offered',
+    isMain: true,
+    async runSteps(app) {
+      await selectWrongWord(app);
+      await app.overlay.tapButton('common.delete');
+      await app.overlay.tapButton('compose.undo');
+      await expect(app.overlay.getButton('compose.redo')).toBeVisible();
+    },
+  },
+  {
     name: 'fix-words-long-text',
     async runSteps(app) {
       await app.messageInput.fill(`${app.sample.message}. `.repeat(12));

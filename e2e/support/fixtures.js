@@ -23,10 +23,3 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 });
-
-/**
- * For the specs that render the state catalog, where a new browser context costs
- * more than the test. The preview keeps all its data in memory, so each launch
- * starts clean.
- */
-export const catalogTest = test.extend({ reuseContext: true });

@@ -8,18 +8,18 @@ import { Button } from './Button';
 export function CardToolbar({ actions }) {
   const styles = useStyles(createStyles);
   const { isNarrow, isVeryNarrow } = useBreakpoints();
-  const isCrowded = isNarrow && actions.length > 2;
+  const isStacked = isNarrow && actions.length > 2;
   return (
     <View style={styles.toolbar}>
       {actions.map(action => (
         <Button
           key={action.label}
           {...action}
-          text={isCrowded && isVeryNarrow ? '' : action.label}
+          text={isStacked && isVeryNarrow ? '' : action.label}
 
           variant="primaryText"
           shape="small"
-          style={[styles.button, isCrowded && styles.stackedButton]}
+          style={[styles.button, isStacked && styles.stackedButton]}
         />
       ))}
     </View>
@@ -30,6 +30,7 @@ const createStyles = colors =>
   StyleSheet.create({
     toolbar: {
       flexDirection: 'row',
+      gap: SPACING.sm,
       padding: 2,
       borderTopWidth: 1,
       borderColor: colors.border,

@@ -7,7 +7,7 @@ import { RingedIcon } from './Rings';
 
 /** Fills the screen when there is nothing to list. `action` is Button props. */
 export function EmptyState({ icon, color, title, body, action }) {
-  const { isVeryShort, isTiny } = useBreakpoints();
+  const { isVeryShort, isMinimumHeight } = useBreakpoints();
   const button = action && <Button {...action} style={styles.action} />;
   return (
     <ScrollView
@@ -22,11 +22,11 @@ export function EmptyState({ icon, color, title, body, action }) {
       >
         {title}
       </AppText>
-      {isTiny && button}
+      {isMinimumHeight && button}
       <AppText color="onSurfaceVariant" style={styles.text}>
         {body}
       </AppText>
-      {!isTiny && button}
+      {!isMinimumHeight && button}
     </ScrollView>
   );
 }

@@ -1,22 +1,24 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 import { splitAtPlaceholders } from '../domain/placeholders';
 
 /** Content for a Text: `text` with each `**` drawn as its value or three dots. */
 export function HighlightedPlaceholders({ text, values = [] }) {
-  const styles = useStyles(createStyles);
   return splitAtPlaceholders(text).map((segment, index) => (
     <Fragment key={index}>
-      {index > 0 && (
-        <Text
-          style={styles.placeholder}
-        >{`\u00A0${values[index - 1] || '•••'}\u00A0`}</Text>
-      )}
+      {index > 0 && <Placeholder value={values[index - 1]} />}
       {segment}
     </Fragment>
   ));
 }
+
+const Placeholder = memo(function Placeholder({ value }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Text style={styles.placeholder}>{`\u00A0${value || '•••'}\u00A0`}</Text>
+  );
+});
 
 const createStyles = colors =>
   StyleSheet.create({

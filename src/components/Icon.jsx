@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Delete from 'lucide-react-native/icons/delete';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
@@ -14,6 +15,7 @@ const DIRECTIONAL_ICONS = [
   ChevronRight,
   CornerDownLeft,
   Delete,
+  Redo2,
   SendHorizontal,
   Undo2,
 ];

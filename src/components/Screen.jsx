@@ -10,6 +10,7 @@ import { SPACING, TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './Button';
+import { getMagicTapProps } from './magicTap';
 
 /**
  * A header over content that stays clear of the keyboard. On regaining focus it
@@ -33,7 +34,9 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      onMagicTap={onMagicTap}
+      {...getMagicTapProps(onMagicTap)}
+      // Otherwise each pointerEvents change would reparent the native children.
+      collapsable={false}
       style={[styles.screen, isGuarded && styles.inert]}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>

@@ -10,8 +10,13 @@ const selectStatus = state => state.status;
 /** Reports settings, rules or keys that did not load at launch. */
 export function StorageErrorNotice() {
   const { t } = useTranslation();
-  const { settingsStore, replacementStore, keyStore, loadStoredData } =
-    useStores();
+  const {
+    settingsStore,
+    replacementStore,
+    keyStore,
+    toastStore,
+    loadStoredData,
+  } = useStores();
   const showWriteFailure = useWriteFailureToast();
   const statuses = [
     useStore(settingsStore, selectStatus),
@@ -19,6 +24,14 @@ export function StorageErrorNotice() {
     useStore(keyStore, selectStatus),
   ];
   const title = t('storage.readFailedTitle');
+
+  async function retryLoad() {
+    await loadStoredData();
+    const stores = [settingsStore, replacementStore, keyStore];
+    if (stores.some(store => store.getState().status === 'error')) {
+      toastStore.showToast(t('storage.retryFailed'), 'error');
+    }
+  }
 
   if (statuses.includes('error')) {
     return (
@@ -28,7 +41,7 @@ export function StorageErrorNotice() {
         action={{
           label: t('common.retry'),
           icon: RefreshCw,
-          onPress: loadStoredData,
+          onPress: retryLoad,
         }}
       />
     );

@@ -11,7 +11,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 export function Touchable({
   label,
   role = 'button',
-  isToggle = role === 'switch',
+  ignoresDoubleTap = role === 'switch',
   onPress,
   style,
   ...pressableProps
@@ -19,11 +19,11 @@ export function Touchable({
   const [opacity, animateTo] = useAnimatedNumber(1, DURATION_MS.press);
   const lastPressMs = useRef(-Infinity);
 
-  // On a toggle, the second tap of a double tap would undo the first.
+  // On a switch, the second tap of a double tap would undo the first.
   function handlePress() {
     const isDoubleTap =
       Date.now() - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS;
-    if (!isToggle || !isDoubleTap) {
+    if (!ignoresDoubleTap || !isDoubleTap) {
       lastPressMs.current = Date.now();
       onPress();
     }

@@ -3,6 +3,7 @@
 
 // The trailing slash selects the npm package, not the Node module, in Jest too.
 import { Buffer } from 'buffer/';
+import { createPattern } from './characters';
 
 const PREFIX = 'ENC1:';
 const ITERATION_COUNT = 100_000;
@@ -13,9 +14,10 @@ const TAG_BYTE_COUNT = 16;
 const CIPHERTEXT_OFFSET = SALT_BYTE_COUNT + IV_BYTE_COUNT;
 const OVERHEAD_BYTE_COUNT = CIPHERTEXT_OFFSET + TAG_BYTE_COUNT;
 
-// Soft hyphen, bidi marks, zero-width characters and byte order mark.
-const INVISIBLE_CHARACTERS =
-  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTERS = createPattern(
+  '\\p{Default_Ignorable_Code_Point}',
+  'g',
+);
 // The lookahead excludes a chat header such as "Ferenc1: ".
 const CASE_INSENSITIVE_PREFIX = new RegExp(`${PREFIX}(?=\\S)`, 'gi');
 // Hard wrapping splits a payload with whitespace and, in a block quote, ">".

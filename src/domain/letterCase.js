@@ -1,6 +1,6 @@
 import { createPattern, WORD_SET } from './characters';
 import { isFunctionWord } from './functionWords';
-import { getLanguageSubtag } from './languageSubtag';
+import { getLanguageCode } from './localeTag';
 
 const DOTTED_I_LANGUAGES = ['az', 'tr'];
 
@@ -16,7 +16,7 @@ const FIXED_CASE_TOKEN = createPattern(
 );
 
 function hasDottedI(locale) {
-  return DOTTED_I_LANGUAGES.includes(getLanguageSubtag(locale));
+  return DOTTED_I_LANGUAGES.includes(getLanguageCode(locale));
 }
 
 /** Whether the first letter or digit of `text` is a capital. */

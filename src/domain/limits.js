@@ -11,5 +11,5 @@ export const MAX_REPLACEMENT_LENGTH = 1000;
 export const MAX_KEY_LABEL_LENGTH = 40;
 export const MIN_PASSPHRASE_LENGTH = 8;
 
-/** A second tap within this interval is taken for a tremor, not a command. */
+/** A second tap within this interval is treated as unintentional. */
 export const DOUBLE_TAP_INTERVAL_MS = 400;

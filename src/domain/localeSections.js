@@ -1,4 +1,5 @@
-import { COMMON_LOCALES, describeLocale } from './locales';
+import { describeLocale } from './localeDescription';
+import { COMMON_LOCALES } from './locales';
 import { createSearchMatcher, normalizeSearchText } from './search';
 
 function createOption(tag, interfaceLanguage) {

@@ -1,5 +1,5 @@
-// scripts/generate-locale-names.mjs writes the imported tables.
-import localeNames from './localeNames.json';
+import { LANGUAGES } from './localeDescription';
+import { parseTag } from './localeTag';
 
 /** The recognition locales to offer when the device lists none. */
 export const COMMON_LOCALES = [
@@ -39,16 +39,6 @@ export const COMMON_LOCALES = [
 
 const FALLBACK_LOCALE = 'en-US';
 
-// Deprecated and alternative language subtags, with their canonical forms.
-const LANGUAGE_ALIASES = new Map([
-  ['cmn', 'zh'],
-  ['in', 'id'],
-  ['iw', 'he'],
-  ['jw', 'jv'],
-  ['no', 'nb'],
-  ['tl', 'fil'],
-]);
-
 // Distinct languages that match each other. Hong Kong Cantonese is zh-HK on
 // iOS and yue-Hant-HK on Android, and neither recognizer has Nynorsk.
 const LANGUAGE_GROUPS = new Map([
@@ -87,25 +77,6 @@ const REGION_FALLBACKS = [
   { language: 'zh', regions: ['MO'], fallbacks: ['HK'] },
 ];
 
-const LANGUAGES = new Map(
-  Object.entries(localeNames.languages).map(
-    ([code, [defaultScript, defaultRegion, nativeName, ...names]]) => [
-      code,
-      { defaultScript, defaultRegion, nativeName, names },
-    ],
-  ),
-);
-
-// A BCP 47 extension ("-u-nu-latn") or an ICU keyword list ("@numbers=latn").
-const EXTENSION_SUFFIX = /(-[a-z]-|@).*/;
-const SCRIPT_SUBTAG = /^[a-z]{4}$/;
-const REGION_SUBTAG = /^([a-z]{2}|\d{3})$/;
-
-/** Returns the canonical lower-case language subtag: "he" for "iw_IL". */
-export function getLanguageCode(tag) {
-  return parseTag(tag).language;
-}
-
 /**
  * Returns the element of `supportedTags` closest to the first of
  * `preferredTags` whose language is supported. Falls back to English, then to
@@ -122,48 +93,6 @@ export function findClosestLocale(preferredTags, supportedTags) {
     }
   }
   return supportedTags[0] ?? null;
-}
-
-/**
- * Returns the display names of `tag` in `interfaceLanguage`. `regionName` also
- * holds the script and variants, as in "India (Translit)", and is null when
- * `tag` has only a language. A subtag without a bundled name is shown as its code.
- */
-export function describeLocale(tag, interfaceLanguage) {
-  const { language, script, region, variants } = parseTag(tag);
-  const nameIndex = localeNames.interfaceLanguages.indexOf(interfaceLanguage);
-  const languageEntry = LANGUAGES.get(language);
-  const qualifiers = [
-    localeNames.regions[region]?.[nameIndex] ?? region,
-    localeNames.scripts[script]?.[nameIndex] ?? script,
-    ...variants.map(capitalizeSubtag),
-  ].filter(Boolean);
-
-  return {
-    languageCode: language,
-    nativeName: languageEntry?.nativeName ?? language,
-    languageName: languageEntry?.names[nameIndex] ?? language,
-    regionName: formatQualifiers(qualifiers),
-  };
-}
-
-/** Accepts any letter case and Java's separators, as in "zh_TW_#Hant". */
-function parseTag(tag) {
-  const [language, ...subtags] = tag
-    .toLowerCase()
-    .replace(/[_#]+/g, '-')
-    .replace(EXTENSION_SUFFIX, '')
-    .split('-');
-  const script = subtags.find(subtag => SCRIPT_SUBTAG.test(subtag));
-  const region = subtags.find(subtag => REGION_SUBTAG.test(subtag));
-
-  return {
-    tag,
-    language: LANGUAGE_ALIASES.get(language) ?? language,
-    script: script && capitalizeSubtag(script),
-    region: region?.toUpperCase(),
-    variants: subtags.filter(subtag => subtag !== script && subtag !== region),
-  };
 }
 
 function selectClosestCandidate(preferred, candidates) {
@@ -216,12 +145,4 @@ function listClosestRegions({ language, region }) {
     entry => entry.language === language && entry.regions.includes(region),
   );
   return [region, ...(rule?.fallbacks ?? [])];
-}
-
-function formatQualifiers([first = null, ...rest]) {
-  return rest.length > 0 ? `${first} (${rest.join(', ')})` : first;
-}
-
-function capitalizeSubtag(subtag) {
-  return subtag.charAt(0).toUpperCase() + subtag.slice(1);
 }

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
-import {
-  COMMON_LOCALES,
-  describeLocale,
-  findClosestLocale,
-  getLanguageCode,
-} from './locales';
+import { describeLocale } from './localeDescription';
+import { COMMON_LOCALES, findClosestLocale } from './locales';
+import { getLanguageCode } from './localeTag';
 
 const INTERFACE_LANGUAGES = ['en', 'pt', 'es', 'fr', 'ar'];
 

@@ -73,3 +73,31 @@ export function insertPlaceholder({ text, selection }) {
   const tail = (after.startsWith('*') ? ' ' : '') + after;
   return { text: head + tail, selection: createCursor(head.length) };
 }
+
+/**
+ * Keeps each of `values` with its placeholder when an edit adds or removes
+ * earlier ones. Returns the same array if no value moves.
+ */
+export function alignPlaceholderValues(values, oldText, newText) {
+  if (values.length === 0) {
+    return values;
+  }
+  const oldCount = countPlaceholders(oldText);
+  const newCount = countPlaceholders(newText);
+  let prefixLength = 0;
+  while (
+    prefixLength < oldText.length &&
+    oldText[prefixLength] === newText[prefixLength]
+  ) {
+    prefixLength += 1;
+  }
+  const editIndex = countPlaceholders(oldText.slice(0, prefixLength));
+  if (oldCount === newCount || editIndex >= Math.min(oldCount, newCount)) {
+    return values;
+  }
+  return [
+    ...values.slice(0, editIndex),
+    ...Array(Math.max(newCount - oldCount, 0)).fill(''),
+    ...values.slice(editIndex + Math.max(oldCount - newCount, 0)),
+  ];
+}

@@ -14,7 +14,7 @@ export const OPENING_SET = '\\p{Ps}\\p{Pi}¿¡';
 export const CLOSING_SET = '\\p{Pe}\\p{Pf}';
 
 /** Brackets, quotes and invisible characters on either side of a word. */
-export const ENCLOSING_SET = `${OPENING_SET}${CLOSING_SET}"'${INVISIBLE_SET}`;
+const ENCLOSING_SET = `${OPENING_SET}${CLOSING_SET}"'${INVISIBLE_SET}`;
 
 /** Chinese and Japanese punctuation, whose glyphs include their own spacing. */
 export const FULLWIDTH_SET = '。．？！，、；：（）「」『』【】《》〈〉';

@@ -1,5 +1,5 @@
 import { createPattern, HAN_KANA_SET } from './characters';
-import { getLanguageSubtag } from './languageSubtag';
+import { getLanguageCode } from './localeTag';
 import { findFirstLetter } from './text';
 
 const DEFAULT_MARKS = {
@@ -35,7 +35,7 @@ const DANDA_SCRIPT_LETTER = createPattern(
  */
 export function getScriptMarks({ text, word = '', locale }) {
   const line = text.slice(text.lastIndexOf('\n') + 1);
-  const language = getLanguageSubtag(locale);
+  const language = getLanguageCode(locale);
   for (const letter of [word, line].map(findFirstLetter)) {
     if (ARABIC_LETTER.test(letter)) {
       return language === 'ur' ? URDU_MARKS : ARABIC_MARKS;

@@ -25,8 +25,8 @@ export function joinAtSelection({ before, selected, after }) {
 
 /**
  * An input reports its cursor before or after the typed text, by platform. Only
- * a cursor that it has reported can still be current; any other selection gives
- * way to the end of the text until the report arrives.
+ * a cursor that it has reported can still be current; any other selection is
+ * reset to the end of the text until the report arrives.
  */
 export function getSelectionAfterTyping({ selection, requestedSelection }) {
   const isReportedCursor =
@@ -37,4 +37,9 @@ export function getSelectionAfterTyping({ selection, requestedSelection }) {
 /** An empty range overlaps nothing. */
 export function hasOverlap(first, second) {
   return Math.max(first.start, second.start) < Math.min(first.end, second.end);
+}
+
+/** A range is invisible without the keyboard, so it must not be overwritten then. */
+export function collapseSelection(selection) {
+  return selection && createCursor(selection.end);
 }

@@ -93,7 +93,13 @@ function dropRepeatedPunctuation(words, { before, after }) {
 }
 
 /** Fits the case and punctuation of `transcript` to the text around it. */
-function adjustTranscript({ transcript, context, locale, isSingleLine }) {
+function adjustTranscript({
+  transcript,
+  context,
+  locale,
+  isSingleLine,
+  dropsFinalPeriod,
+}) {
   if (isBlank(transcript)) {
     return '';
   }
@@ -106,7 +112,7 @@ function adjustTranscript({ transcript, context, locale, isSingleLine }) {
   if (!hasWords(words)) {
     return words;
   }
-  if (isSingleLine || !allowsFinalPeriod(context)) {
+  if (dropsFinalPeriod || !allowsFinalPeriod(context)) {
     words = dropFinalPeriod(words);
   }
   words = dropConflictingMarks(words, context.after);
@@ -126,8 +132,8 @@ function isErasedByRules({ text, appliedRules }) {
 /**
  * Replaces the selection with a final recognition result and puts the cursor
  * after it. When there is nothing to insert, `text` and `selection` are
- * returned unchanged. `isSingleLine` drops the recognizer's final period and
- * turns line breaks into spaces.
+ * returned unchanged. `isSingleLine` turns line breaks into spaces, and
+ * `dropsFinalPeriod` drops the period that the recognizer adds.
  */
 export function insertTranscript({
   text,
@@ -136,10 +142,17 @@ export function insertTranscript({
   locale,
   rules = [],
   isSingleLine = false,
+  dropsFinalPeriod = isSingleLine,
 }) {
   const context = splitAtSelection(text, selection);
   const replaced = applyReplacements(
-    adjustTranscript({ transcript, context, locale, isSingleLine }),
+    adjustTranscript({
+      transcript,
+      context,
+      locale,
+      isSingleLine,
+      dropsFinalPeriod,
+    }),
     rules,
   );
   const { appliedRules } = replaced;

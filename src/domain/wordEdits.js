@@ -46,6 +46,10 @@ export function trimPunctuation(text, range) {
     : range;
 }
 
+export function clearText() {
+  return { text: '', selection: createCursor(0) };
+}
+
 /** Removes the selection and leaves at most one space in its position. */
 export function deleteWords({ text, selection }) {
   const { before, selected, after } = splitAtSelection(text, selection);
@@ -80,7 +84,7 @@ export function deletePreviousWord({ text, selection }) {
   const cursorIndex = before.length;
   const ranges = findWordRanges(text);
   if (ranges.length === 0) {
-    return { text: '', selection: createCursor(0) };
+    return clearText();
   }
   const { start, end } =
     ranges.filter(range => range.start < cursorIndex).pop() ?? ranges[0];
@@ -146,7 +150,7 @@ function toggleMark({ text, selection, locale }, markName) {
 }
 
 /** Ends the selection with a comma, or removes the comma that ends it. */
-export function appendComma(edit) {
+export function toggleComma(edit) {
   return toggleMark(edit, 'comma');
 }
 
@@ -154,12 +158,12 @@ export function appendComma(edit) {
  * Ends the selection with a period and capitalizes the next word, or removes
  * the period that ends it.
  */
-export function appendPeriod(edit) {
+export function togglePeriod(edit) {
   return toggleMark(edit, 'period');
 }
 
 /** Starts a new line after the selection, or removes the line break there. */
-export function appendLineBreak({ text, selection }) {
+export function toggleLineBreak({ text, selection }) {
   const { before, selected, after } = splitAfterMarks(text, selection);
   const rest = trimLeading(after, INLINE_SPACE);
   const nextLine = rest.trimStart();

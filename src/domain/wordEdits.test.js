@@ -6,9 +6,9 @@ import {
   selectedTextArbitrary,
 } from '../../test/textFixtures';
 import {
-  appendComma,
-  appendLineBreak,
-  appendPeriod,
+  toggleComma,
+  toggleLineBreak,
+  togglePeriod,
   deletePreviousWord,
   deleteWords,
   toggleInitialCapital,
@@ -96,7 +96,7 @@ testEdits('leaves a word without case', toggleInitialCapital, [
   ['|👍🏽|', '|👍🏽|'],
 ]);
 
-testEdits('fits the script', appendComma, [
+testEdits('fits the script', toggleComma, [
   ['|yes| please', '|yes,| please'],
   ['|نعم| غدا', '|نعم،| غدا'],
   ['عندي |iPhone| جديد', 'عندي |iPhone،| جديد'],
@@ -105,7 +105,7 @@ testEdits('fits the script', appendComma, [
   ['明|日|行く', '明|日、|行く', 'ja-JP'],
 ]);
 
-testEdits('replaces or removes the final mark', appendComma, [
+testEdits('replaces or removes the final mark', toggleComma, [
   ['|yes?!| Marta', '|yes,| Marta'],
   ['|yes.| We can', '|yes,| we can'],
   ['|yes|. ok', '|yes,| ok'],
@@ -115,14 +115,14 @@ testEdits('replaces or removes the final mark', appendComma, [
   ['|نعم،| غدا', '|نعم| غدا'],
 ]);
 
-testEdits('keeps other punctuation', appendComma, [
+testEdits('keeps other punctuation', toggleComma, [
   ['5 |p.m.| ok', '5 |p.m.,| ok'],
   ['5 |p.m.,| ok', '5 |p.m.| ok'],
   ['|(yes)| ok', '|(yes),| ok'],
   ['hi |:)| ok', 'hi |:),| ok'],
 ]);
 
-testEdits('capitalizes the next word', appendPeriod, [
+testEdits('capitalizes the next word', togglePeriod, [
   ['|done| see you', '|done.| See you'],
   ['|done,| see you', '|done.| See you'],
   ['|ya| ¿vienes?', '|ya.| ¿Vienes?'],
@@ -130,32 +130,32 @@ testEdits('capitalizes the next word', appendPeriod, [
   ['5 |p.m.| see you', '5 |p.m.| See you'],
 ]);
 
-testEdits('leaves the case of a URL and of later words', appendPeriod, [
+testEdits('leaves the case of a URL and of later words', togglePeriod, [
   ['|look| https://example.com', '|look.| https://example.com'],
   ['|hi| ** is ready', '|hi.| ** is ready'],
   ['|hi| 5 more', '|hi.| 5 more'],
 ]);
 
-testEdits('fits the script', appendPeriod, [
+testEdits('fits the script', togglePeriod, [
   ['到|了|你呢', '到|了。|你呢'],
   ['ठीक |है|', 'ठीक |है।|', 'hi-IN'],
   ['|وصلت|', '|وصلت.|', 'ar-EG'],
   ['ٹھیک |ہے|', 'ٹھیک |ہے۔|', 'ur-PK'],
 ]);
 
-testEdits('removes an existing period', appendPeriod, [
+testEdits('removes an existing period', togglePeriod, [
   ['|meet.| At nine', '|meet| at nine'],
   ['|tell.| Marta', '|tell| Marta'],
   ['|hi.|\nThe bus', '|hi|\nThe bus'],
 ]);
 
-testEdits('starts a new line', appendLineBreak, [
+testEdits('starts a new line', toggleLineBreak, [
   ['|Hi,| see you', '|Hi,|\nsee you'],
   ['|Hi|', '|Hi|\n'],
   ['|oui|\u202f! merci', '|oui\u202f!|\nmerci'],
 ]);
 
-testEdits('removes an existing line break', appendLineBreak, [
+testEdits('removes an existing line break', toggleLineBreak, [
   ['|Hi,|\nsee you', '|Hi,| see you'],
   ['|好|\n再见', '|好|再见'],
 ]);
@@ -170,7 +170,7 @@ test('deletePreviousWord changes every non-empty text', () => {
   );
 });
 
-test.each([appendComma, appendPeriod, appendLineBreak])(
+test.each([toggleComma, togglePeriod, toggleLineBreak])(
   '%p preserves every letter, digit and symbol',
   applyEdit => {
     const extractContent = text =>

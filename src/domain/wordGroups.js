@@ -1,6 +1,7 @@
+import { MARK } from './punctuation';
+
 const PREFERRED_WORD_COUNT = 20;
 const MAX_WORD_COUNT = 40;
-const CLAUSE_END_PATTERN = /[.,?!…،؟।。，？！]/;
 
 /**
  * Splits `words` into the rows of a virtualized list: at each line break and,
@@ -24,7 +25,6 @@ function isGroupComplete(text, { words, end }, nextWord) {
   return (
     text.slice(end, nextWord.start).includes('\n') ||
     words.length >= MAX_WORD_COUNT ||
-    (words.length >= PREFERRED_WORD_COUNT &&
-      CLAUSE_END_PATTERN.test(text[end - 1]))
+    (words.length >= PREFERRED_WORD_COUNT && MARK.test(text[end - 1]))
   );
 }

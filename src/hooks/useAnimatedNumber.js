@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 
 /** Returns an animated value and a function that moves it on the native driver. */
@@ -12,6 +12,7 @@ export function useAnimatedNumber(initialValue, durationMs) {
       Animated.timing(value, {
         toValue,
         duration: isMotionReduced ? 0 : durationMs,
+        easing: Easing.out(Easing.quad),
         useNativeDriver: true,
       }).start(),
     [value, durationMs, isMotionReduced],

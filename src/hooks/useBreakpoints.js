@@ -8,6 +8,6 @@ export function useBreakpoints() {
     isVeryNarrow: width / fontScale < 290,
     isShort: height / fontScale < 720,
     isVeryShort: height / fontScale < 500,
-    isTiny: height / fontScale < 400,
+    isMinimumHeight: height / fontScale < 400,
   };
 }

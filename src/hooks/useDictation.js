@@ -23,8 +23,8 @@ function describeTranscripts(t, transcripts, rules) {
 /**
  * Dictation for one field. It ends when the field unmounts or its screen blurs.
  *
- * `options.onTranscript({ transcript, locale, rules })` receives each final
- * result; `rules` is empty unless `options.appliesReplacements` is set. An
+ * `options.onTranscript({ transcript, isFirstResult, locale, rules })` receives
+ * each final result; `rules` is empty without `options.appliesReplacements`. An
  * interruption commits the interim text unless `options.requiresFinalResult` is
  * set and none has arrived. `options.onStart` can return false to refuse;
  * `options.onEnd` follows every accepted start.
@@ -72,9 +72,9 @@ export function useDictation(options) {
         setOutcome(NO_OUTCOME);
         return latestOptions.current.onStart?.() ?? true;
       },
-      onTranscript(transcript) {
+      onTranscript(result) {
         const rules = getRules();
-        latestOptions.current.onTranscript({ transcript, locale, rules });
+        latestOptions.current.onTranscript({ ...result, locale, rules });
       },
       onEnd({ transcripts, errorCode }) {
         const announcement = describeTranscripts(t, transcripts, getRules());

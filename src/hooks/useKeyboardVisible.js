@@ -17,3 +17,11 @@ export function useKeyboardVisible() {
 
   return isVisible;
 }
+
+/** Calls the stable `listener` each time the keyboard has closed. */
+export function useKeyboardHideListener(listener) {
+  useEffect(() => {
+    const subscription = Keyboard.addListener(`${EVENT_PREFIX}Hide`, listener);
+    return () => subscription.remove();
+  }, [listener]);
+}

@@ -1,5 +1,9 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { getSelectionAfterTyping } from '../domain/selection';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  collapseSelection,
+  getSelectionAfterTyping,
+} from '../domain/selection';
+import { useKeyboardHideListener } from './useKeyboardVisible';
 
 /**
  * Tracks a controlled input's selection, so that `applyEdit(edit)` can change
@@ -12,12 +16,21 @@ export function useTextEditing(value, onChangeText) {
     content.current.text = value;
   }, [value]);
 
-  function applyEdit(edit) {
-    const result = edit(content.current);
-    content.current = { text: result.text, selection: result.selection };
-    setRequestedSelection(result.selection);
-    onChangeText(result.text);
-  }
+  useKeyboardHideListener(
+    useCallback(() => {
+      content.current.selection = collapseSelection(content.current.selection);
+    }, []),
+  );
+
+  const applyEdit = useCallback(
+    edit => {
+      const result = edit(content.current);
+      content.current = { text: result.text, selection: result.selection };
+      setRequestedSelection(result.selection);
+      onChangeText(result.text);
+    },
+    [onChangeText],
+  );
 
   function recordSelection(selection) {
     content.current.selection = selection;

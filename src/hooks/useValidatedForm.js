@@ -1,4 +1,5 @@
 import { set, useForm } from 'react-hook-form';
+import { ValidationError } from 'yup';
 
 // @hookform/resolvers does the same, but makes Metro bundle a second copy of
 // react-hook-form and part of yup: 95 kB.
@@ -12,9 +13,12 @@ function createResolver(schema) {
         }),
         errors: {},
       };
-    } catch (validationError) {
+    } catch (error) {
+      if (!ValidationError.isError(error)) {
+        throw error;
+      }
       const errors = {};
-      for (const { path, type, message } of validationError.inner) {
+      for (const { path, type, message } of error.inner) {
         set(errors, path, { type, message });
       }
       return { values: {}, errors };

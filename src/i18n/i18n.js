@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { getLanguageCode } from '../domain/locales';
+import { getLanguageCode } from '../domain/localeTag';
 import ar from './ar.json';
 import en from './en.json';
 import es from './es.json';

@@ -35,7 +35,10 @@ export function createDictationStore({ speech, device }) {
     store.setState({ interimText: '' });
     if (!isBlank(transcript)) {
       dictation.transcripts.push(transcript);
-      dictation.onTranscript(transcript);
+      dictation.onTranscript({
+        transcript,
+        isFirstResult: dictation.transcripts.length === 1,
+      });
     }
   }
 

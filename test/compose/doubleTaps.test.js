@@ -21,7 +21,7 @@ test('a double tap on the location chip toggles it once', async () => {
 });
 
 /** Presses `element`, then 150 ms later the button `name` that it revealed. */
-async function pressThrough(element, name) {
+async function pressInSuccession(element, name) {
   fireEvent.press(element);
   await advanceTime(150);
   await pressButton(name);
@@ -30,13 +30,16 @@ async function pressThrough(element, name) {
 test('a double tap on a language does not reach Send', async () => {
   const { messenger } = await renderDraft('hello');
   await pressButton(/^Speech language/);
-  await pressThrough(screen.getByRole('radio', { name: /^Deutsch/ }), 'Send');
+  await pressInSuccession(
+    screen.getByRole('radio', { name: /^Deutsch/ }),
+    'Send',
+  );
   expect(messenger.sentTexts).toEqual([]);
 });
 
 test('a double tap on Restore does not reach Clear', async () => {
   await renderDraft('hello');
   await pressButton('Send');
-  await pressThrough(getButton('Restore last message'), 'Clear');
+  await pressInSuccession(getButton('Restore last message'), 'Clear');
   expect(getMessageText()).toBe('hello');
 });

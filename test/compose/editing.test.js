@@ -1,5 +1,12 @@
 import { advanceTime, renderApp } from '../renderApp';
-import { dictateText, getButton, pressButton, typeText } from '../userActions';
+import {
+  dictateText,
+  getButton,
+  hideKeyboard,
+  pressButton,
+  showKeyboard,
+  typeText,
+} from '../userActions';
 import { getMessageText, renderDraft, selectRange } from './composeActions';
 
 test('a new draft has nothing to undo or delete', async () => {
@@ -53,4 +60,29 @@ test('Undo and Delete word are disabled while listening', async () => {
   await pressButton('Start dictation');
   expect(getButton('Undo')).toBeDisabled();
   expect(getButton('Delete word')).toBeDisabled();
+});
+
+test('Redo brings back a dictation that Undo removed', async () => {
+  const { speech } = await renderApp();
+  await dictateText(speech, 'meet at nine');
+  await pressButton('Undo');
+  await pressButton('Redo');
+  expect(getMessageText()).toBe('meet at nine');
+});
+
+test('dictation does not overwrite a selection after the keyboard has closed', async () => {
+  const { speech } = await renderDraft('meet at nine');
+  await showKeyboard();
+  selectRange(8, 12);
+  await hideKeyboard();
+  await dictateText(speech, 'sharp');
+  expect(getMessageText()).toBe('meet at nine sharp');
+});
+
+test('a number said again loses the capital and period that the recognizer adds', async () => {
+  const { speech } = await renderDraft('meet at nine');
+  await pressButton('Fix words');
+  await pressButton('nine');
+  await dictateText(speech, 'Five.', getButton('Say it again'));
+  expect(getMessageText()).toBe('meet at five');
 });

@@ -118,3 +118,12 @@ test('decrypting writes nothing to storage or the clipboard', async () => {
   expect(storage.entries).toEqual(initialEntries);
   expect(clipboard.text).toBe('');
 });
+
+test('opening the key editor from the key sheet keeps the pasted text', async () => {
+  await renderDecrypt();
+  await typeText(INPUT_LABEL, HELLO_MESSAGE);
+  for (const name of ['Key: K1', 'Add key', 'Back', 'Close']) {
+    await pressButton(name);
+  }
+  expect(getField(INPUT_LABEL)).toHaveDisplayValue(HELLO_MESSAGE);
+});

@@ -45,8 +45,14 @@ export const EDIT_STEPS = {
   tapDeleteWord: {
     statuses: ['editing'],
     run(model, app) {
-      const { content } = model;
-      replaceContent(model, { ...content, words: content.words.slice(0, -1) });
+      const { words } = model.content;
+      if (words.length === 1) {
+        replaceContent(model, EMPTY_CONTENT);
+      } else {
+        // Undoing this keeps whichever placeholder values are current then.
+        model.removedContents.push({ words });
+        model.content = { ...model.content, words: words.slice(0, -1) };
+      }
       app.dispatch({ type: 'wordDeleted' });
     },
   },
@@ -55,7 +61,7 @@ export const EDIT_STEPS = {
     statuses: EDITABLE,
     isPossible: model => model.removedContents.length > 0,
     run(model, app) {
-      model.content = model.removedContents.pop();
+      model.content = { ...model.content, ...model.removedContents.pop() };
       app.dispatch({ type: 'undoRequested' });
     },
   },

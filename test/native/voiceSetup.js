@@ -1,5 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 
+import { localizeModule } from './localizeModule';
 import { resetVoiceModule, voiceModule } from './voiceModule';
 
 /** A mock of the `RNPermissions` native module. */
@@ -42,6 +43,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   setPlatformVersion(Platform.select({ ios: '18.0', android: 33 }));
   resetVoiceModule();
+  localizeModule.getLocales.mockReturnValue([]);
   permissionsModule.check.mockReset().mockResolvedValue('granted');
   permissionsModule.request.mockReset().mockResolvedValue('granted');
 });

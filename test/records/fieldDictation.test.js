@@ -123,3 +123,20 @@ test('a masked word in a phrase body is no placeholder', async () => {
   await dictateIntoField(speech, 'Phrase', 'oh d***');
   expect(getField('Phrase')).toHaveDisplayValue('oh d\u2217\u2217\u2217');
 });
+
+test('a dictated replacement loses the final period', async () => {
+  const { speech } = await renderEditor('Replacements');
+  await dictateIntoField(speech, 'Write this instead', 'see you soon.');
+  expect(getField('Write this instead')).toHaveDisplayValue('see you soon');
+});
+
+test('a search keeps the words from before a pause in one dictation', async () => {
+  const { speech } = await renderApp({
+    ...STORED_DATA,
+    settings: { keepListening: true },
+  });
+  await openList('Phrases');
+  await dictateIntoField(speech, 'Search phrases', 'running');
+  act(() => speech.emitFinal('late'));
+  expect(getField('Search phrases')).toHaveDisplayValue('running late');
+});

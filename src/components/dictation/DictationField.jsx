@@ -1,20 +1,16 @@
-import Delete from 'lucide-react-native/icons/delete';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { insertTranscript } from '../../domain/transcript';
-import { deletePreviousWord } from '../../domain/wordEdits';
+import { clearText } from '../../domain/wordEdits';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useDictation } from '../../hooks/useDictation';
 import { useTextEditing } from '../../hooks/useTextEditing';
 import { SPACING } from '../../theme/metrics';
-import { Chip, IconButton } from '../Button';
+import { getMagicTapProps } from '../magicTap';
 import { TextField } from '../TextField';
+import { FieldActions } from './FieldActions';
 import { InterimText } from './InterimText';
-import { MicrophoneButton } from './MicrophoneButton';
 import { SpeechErrorNotice } from './SpeechErrorNotice';
-
-const EMPTY_CONTENT = { text: '', selection: { start: 0, end: 0 } };
 
 /**
  * A TextField that needs no keyboard: it has a microphone and deletes by word.
@@ -31,7 +27,7 @@ export function DictationField({
   ...fieldProps
 }) {
   const { t } = useTranslation();
-  const { isNarrow, isVeryNarrow } = useBreakpoints();
+  const { isVeryNarrow } = useBreakpoints();
   const { label, multiline } = fieldProps;
   const { inputProps, getSelection, applyEdit } = useTextEditing(
     value,
@@ -42,41 +38,25 @@ export function DictationField({
     onTranscript: result =>
       applyEdit(content =>
         insertTranscript({
-          ...(isSearch ? EMPTY_CONTENT : content),
+          ...(isSearch && result.isFirstResult ? clearText() : content),
           ...result,
-          isSingleLine: !keepsFinalPeriod,
+          isSingleLine: !multiline,
+          dropsFinalPeriod: !keepsFinalPeriod,
         }),
       ),
   });
   const { isListening, toggleListening } = dictation;
 
   const actions = (
-    <>
-      {editAction && (
-        <Chip
-          label={editAction.label}
-          text={isNarrow ? editAction.shortText : undefined}
-          icon={editAction.icon}
-          onPress={() => applyEdit(editAction.edit)}
-          style={styles.editAction}
-        />
-      )}
-      {value !== '' && !isListening && (
-        <IconButton
-          label={t(isSearch ? 'common.clear' : 'common.deleteWord')}
-          accessibilityHint={label}
-          icon={isSearch ? X : Delete}
-          onPress={() =>
-            applyEdit(isSearch ? () => EMPTY_CONTENT : deletePreviousWord)
-          }
-        />
-      )}
-      <MicrophoneButton
-        isListening={isListening}
-        accessibilityHint={label}
-        onPress={toggleListening}
-      />
-    </>
+    <FieldActions
+      fieldLabel={label}
+      hasText={value !== ''}
+      isSearch={isSearch}
+      isListening={isListening}
+      editAction={editAction}
+      applyEdit={applyEdit}
+      toggleListening={toggleListening}
+    />
   );
   const overlay = isListening && (
     <InterimText
@@ -90,7 +70,7 @@ export function DictationField({
   );
 
   return (
-    <View onMagicTap={toggleListening} style={styles.container}>
+    <View {...getMagicTapProps(toggleListening)} style={styles.container}>
       <TextField
         placeholder={
           isVeryNarrow && !multiline ? undefined : t('dictation.placeholder')
@@ -107,7 +87,6 @@ export function DictationField({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  editAction: { marginEnd: 'auto' },
   singleLineInterim: {
     flexGrow: 1,
     justifyContent: 'center',

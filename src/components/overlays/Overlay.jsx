@@ -1,6 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  TouchableWithoutFeedback,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -27,6 +33,24 @@ export function Overlay({ isDialog = false, stepName, onClose, children }) {
     lastContent.current = content;
   });
 
+  // While an input behind the modal has focus, a ScrollView swallows the first tap.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  // The library's own backdrop is an unlabelled target for screen readers.
+  const backdrop = (
+    <TouchableWithoutFeedback
+      accessible={false}
+      focusable={false}
+      importantForAccessibility="no"
+      onPress={() => acceptsTaps && !isDialog && onClose()}
+    >
+      <View style={[styles.backdrop, { backgroundColor: colors.scrim }]} />
+    </TouchableWithoutFeedback>
+  );
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = isMotionReduced ? 1 : DURATION_MS.transition;
   return (
@@ -38,7 +62,7 @@ export function Overlay({ isDialog = false, stepName, onClose, children }) {
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
+      customBackdrop={backdrop}
       backdropOpacity={0.6}
       useNativeDriver
       useNativeDriverForBackdrop
@@ -46,12 +70,13 @@ export function Overlay({ isDialog = false, stepName, onClose, children }) {
       navigationBarTranslucent
 
       onBackButtonPress={onClose}
-      onBackdropPress={() => acceptsTaps && !isDialog && onClose()}
+
       style={styles.modal}
     >
       {/* The library's avoidKeyboard has no effect on Android. */}
       <KeyboardAvoidingView
         behavior="padding"
+        collapsable={false}
         aria-hidden={!isVisible}
         onAccessibilityEscape={onClose}
         style={[
@@ -68,6 +93,7 @@ export function Overlay({ isDialog = false, stepName, onClose, children }) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
   container: { flex: 1, justifyContent: 'center', alignItems: 'center' },
   interactive: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },

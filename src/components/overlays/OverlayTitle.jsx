@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { DURATION_MS } from '../../theme/metrics';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
@@ -19,13 +20,14 @@ export function OverlayTitle({ title, style }) {
   }, [device, title]);
 
   return (
-    <AppText
-      ref={titleRef}
-      role="heading"
-      variant={isVeryNarrow ? 'strong' : 'title'}
-      style={style}
-    >
-      {title}
-    </AppText>
+    <View ref={titleRef} accessible role="heading" style={styles.heading}>
+      <AppText variant={isVeryNarrow ? 'strong' : 'title'} style={style}>
+        {title}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { maxWidth: '100%' },
+});

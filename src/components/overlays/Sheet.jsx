@@ -5,6 +5,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { IconButton } from '../Button';
+import { getMagicTapProps } from '../magicTap';
 import { OverlayTitle } from './OverlayTitle';
 
 /** Overlay content anchored to the bottom edge. */
@@ -13,10 +14,13 @@ export function Sheet({ title, headerAction, onClose, onMagicTap, children }) {
   const styles = useStyles(createStyles);
   const paddingBottom = useBottomPadding();
   return (
-    <View onMagicTap={onMagicTap} style={[styles.sheet, { paddingBottom }]}>
+    <View
+      {...getMagicTapProps(onMagicTap)}
+      style={[styles.sheet, { paddingBottom }]}
+    >
       <View style={styles.header}>
         <View style={styles.titleArea}>
-          <OverlayTitle title={title} style={styles.title} />
+          <OverlayTitle title={title} />
         </View>
         {headerAction}
         <IconButton
@@ -51,5 +55,4 @@ const createStyles = colors =>
       paddingBottom: SPACING.sm,
     },
     titleArea: { flex: 1, alignItems: 'flex-start' },
-    title: { maxWidth: '100%' },
   });

@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/metrics';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { getRecordName } from './recordTexts';
@@ -33,5 +34,5 @@ export const RecordCard = memo(function RecordCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', gap: SPACING.sm },
 });

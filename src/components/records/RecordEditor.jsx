@@ -19,7 +19,7 @@ export function RecordEditor({ children, ...editorOptions }) {
   const { namespace, record } = editorOptions;
   const editor = useRecordEditor(editorOptions);
   const paddingBottom = useBottomPadding();
-  const { isShort, isTiny } = useBreakpoints();
+  const { isShort, isMinimumHeight } = useBreakpoints();
   const isCompact = useKeyboardVisible() || isShort;
 
   return (
@@ -40,7 +40,7 @@ export function RecordEditor({ children, ...editorOptions }) {
         <View style={[styles.buttons, isCompact && styles.compactButtons]}>
           <Button
             label={t('common.save')}
-            icon={!isTiny && Check}
+            icon={!isMinimumHeight && Check}
             isBusy={editor.status === 'writing'}
             onPress={editor.requestSave}
             style={isCompact && styles.wideButton}

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../context/StoresContext';
-import { useListAnimation } from '../../hooks/useListAnimation';
 import { useWriteFailureToast } from '../../hooks/useWriteFailureToast';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { NoSearchResult } from '../NoSearchResult';
-import { Notice } from '../Notice';
 import { Overlay } from '../overlays/Overlay';
 import { PendingRecords } from './PendingRecords';
 import { RecordCard } from './RecordCard';
 import { RecordMenu } from './RecordMenu';
+import { SlidingRow } from './SlidingRow';
+import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 
 /**
  * The list of a record store with all its states, row menus and Add button.
@@ -42,7 +42,6 @@ export function RecordList({
   const [menu, setMenu] = useState(null);
   const listRef = useRef(null);
   const visibleRecords = query === '' ? records : searchRecords(records, query);
-  useListAnimation(store);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -53,13 +52,15 @@ export function RecordList({
     [navigation, editorRoute],
   );
   const renderItem = useCallback(
-    ({ item }) => (
-      <RecordCard
-        record={item}
-        Content={Content}
-        onEdit={editRecord}
-        onOpenMenu={setMenu}
-      />
+    ({ item, index }) => (
+      <SlidingRow index={index}>
+        <RecordCard
+          record={item}
+          Content={Content}
+          onEdit={editRecord}
+          onOpenMenu={setMenu}
+        />
+      </SlidingRow>
     ),
     [Content, editRecord],
   );
@@ -73,7 +74,7 @@ export function RecordList({
   const closeMenu = () => setMenu(null);
 
   if (status !== 'ready') {
-    return <PendingRecords status={status} onRetry={store.loadRecords} />;
+    return <PendingRecords store={store} />;
   }
 
   const addAction = {
@@ -104,7 +105,7 @@ export function RecordList({
           renderItem={renderItem}
           ListHeaderComponent={header || null}
           initialNumToRender={7}
-          windowSize={5}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
@@ -130,7 +131,6 @@ export function RecordList({
 }
 
 function ListHeader({ introduction, unreadableCount }) {
-  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       {introduction && (
@@ -139,11 +139,7 @@ function ListHeader({ introduction, unreadableCount }) {
         </AppText>
       )}
       {unreadableCount > 0 && (
-        <Notice
-          tone="warning"
-          title={t('storage.unreadableTitle', { count: unreadableCount })}
-          body={t('storage.unreadableBody')}
-        />
+        <UnreadableRecordsNotice count={unreadableCount} />
       )}
     </View>
   );

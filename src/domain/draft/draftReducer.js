@@ -1,4 +1,5 @@
 import * as edit from './editTransitions';
+import { redoEdit, undoEdit } from './history';
 import * as send from './sendTransitions';
 
 const EDITABLE = ['idle', 'editing'];
@@ -12,7 +13,8 @@ const TRANSITIONS = {
   textEdited: [EDITABLE, edit.editText],
   wordDeleted: [['editing'], edit.deleteWord],
   textReplaced: [EDITABLE, edit.replaceText],
-  undoRequested: [EDITABLE, edit.undoEdit],
+  undoRequested: [EDITABLE, undoEdit],
+  redoRequested: [EDITABLE, redoEdit],
   lastMessageRestored: [['idle'], edit.restoreLastMessage],
 
   listeningStarted: [EDITABLE, edit.startListening],
@@ -20,7 +22,7 @@ const TRANSITIONS = {
   listeningEnded: [['listening'], edit.endListening],
 
   keySelected: [COMPOSING, send.selectKey],
-  locationToggled: [ALL_STATUSES, send.toggleLocation],
+  locationToggled: [ALL_STATUSES, send.setAttachLocation],
   sendRequested: [['editing'], send.requestSend],
   placeholderValuesChanged: [['filling'], send.changePlaceholderValues],
   fillingCompleted: [['filling'], send.completeFilling],
@@ -50,4 +52,8 @@ export function isComposing(draft) {
 
 export function canUndo(draft) {
   return isEditable(draft) && draft.undoStack.length > 0;
+}
+
+export function canRedo(draft) {
+  return isEditable(draft) && draft.redoStack.length > 0;
 }

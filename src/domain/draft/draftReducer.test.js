@@ -58,7 +58,12 @@ const TRANSITIONS = [
   [{ type: 'keySelected', keyId: 'key-0' }, SAME_STATUS],
   [
     { type: 'locationToggled', attachLocation: false },
-    { ...SAME_STATUS, sending: 'sending' },
+    {
+      ...SAME_STATUS,
+      filling: 'filling',
+      confirmingLocation: 'confirmingLocation',
+      sending: 'sending',
+    },
   ],
   [REQUEST_SEND, { editing: 'sending' }],
   [

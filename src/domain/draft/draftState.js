@@ -9,6 +9,7 @@ export const INITIAL_DRAFT = {
   /** The replacement rules that changed the latest dictation. */
   appliedRules: [],
   undoStack: [],
+  redoStack: [],
   /** The open undo step: `{ source, timestampMs }`, or null. */
   undoGroup: null,
   keyId: null,

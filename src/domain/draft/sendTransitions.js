@@ -24,8 +24,8 @@ export function selectKey(draft, { keyId }) {
   return { ...draft, keyId, isKeyUnreadable: false, error: null };
 }
 
-export function toggleLocation(draft, { attachLocation }) {
-  return { ...draft, attachLocation };
+export function setAttachLocation(draft, { attachLocation }) {
+  return { ...draft, attachLocation, error: null };
 }
 
 export function requestSend(draft, { ending }) {

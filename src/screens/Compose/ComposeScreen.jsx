@@ -32,7 +32,7 @@ export default function ComposeScreen() {
   const closeSheet = () => setSheetName(null);
 
   const isTextOnly = isKeyboardVisible && isShort;
-  const hasRoomForNotices =
+  const areNoticesVisible =
     !isKeyboardVisible && !(isShort && dictation.isListening);
   // Without room for their own row, the chips become icons beside the microphone.
   const areChipsInline = isKeyboardVisible || isVeryShort || isVeryNarrow;
@@ -57,7 +57,7 @@ export default function ComposeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {hasRoomForNotices && (
+        {areNoticesVisible && (
           <ComposeNotices
             dictation={dictation}
             onChooseKey={() => openSheet('key')}

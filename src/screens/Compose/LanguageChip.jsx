@@ -4,7 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Button';
 import { useRecognitionLocale } from '../../context/StoresContext';
-import { describeLocale } from '../../domain/locales';
+import { describeLocale } from '../../domain/localeDescription';
 
 export function LanguageChip() {
   const { t, i18n } = useTranslation();

@@ -36,7 +36,7 @@ export function MessageActions({ onFixWords }) {
     },
   ];
   return (
-    <View style={isGuarded && styles.inert}>
+    <View collapsable={false} style={isGuarded && styles.inert}>
       {!isEmpty && <CardToolbar actions={actions} />}
       {isEmpty && canRestore && (
         <Button

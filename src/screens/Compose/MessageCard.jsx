@@ -1,14 +1,16 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { IconButton } from '../../components/Button';
+import { Chip, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Counter } from '../../components/Counter';
 import { InlineError } from '../../components/InlineError';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useDraft } from '../../context/StoresContext';
+import { useDraft, useStores } from '../../context/StoresContext';
 import { useStyles } from '../../context/ThemeContext';
+import { canRedo } from '../../domain/draft/draftReducer';
 import { findTextError } from '../../domain/draft/sendTransitions';
 import { MAX_OUTGOING_LENGTH } from '../../domain/limits';
 import { getOutgoingLength } from '../../domain/outgoing';
@@ -26,11 +28,11 @@ export function MessageCard({ isListening, hasToolbar, onFixWords }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isKeyboardVisible = useKeyboardVisible();
-  const { isTiny } = useBreakpoints();
+  const { isMinimumHeight } = useBreakpoints();
   return (
     <Card style={[styles.card, isListening && styles.listeningCard]}>
       <View style={styles.header}>
-        {(isListening || !isTiny) && (
+        {(isListening || !isMinimumHeight) && (
           <SectionLabel
             style={styles.label}
             color={isListening ? 'error' : undefined}
@@ -52,6 +54,7 @@ export function MessageCard({ isListening, hasToolbar, onFixWords }) {
       <MessageInput isListening={isListening} />
       <DraftError style={styles.note} />
       <AppliedReplacements style={styles.note} />
+      <RedoChip style={styles.redoChip} />
       {hasToolbar && !isListening && <MessageActions onFixWords={onFixWords} />}
     </Card>
   );
@@ -62,6 +65,22 @@ function OutgoingCounter() {
     getOutgoingLength(draft.text, draft.keyId !== null),
   );
   return <Counter count={length} limit={MAX_OUTGOING_LENGTH} />;
+}
+
+/** Appears after Undo, so that a mis-tap on Undo loses nothing. */
+function RedoChip({ style }) {
+  const { t } = useTranslation();
+  const { dispatch } = useStores().draftStore;
+  return (
+    useDraft(canRedo) && (
+      <Chip
+        label={t('compose.redo')}
+        icon={Redo2}
+        onPress={() => dispatch({ type: 'redoRequested' })}
+        style={style}
+      />
+    )
+  );
 }
 
 function DraftError({ style }) {
@@ -100,6 +119,11 @@ const createStyles = colors =>
       marginTop: -SPACING.md,
       marginBottom: -SPACING.sm,
       marginEnd: -SPACING.md,
+    },
+    redoChip: {
+      alignSelf: 'flex-start',
+      marginHorizontal: SPACING.md,
+      marginBottom: SPACING.md,
     },
     note: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   });

@@ -1,24 +1,34 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '../../components/AppTextInput';
 import { InterimText } from '../../components/dictation/InterimText';
 import { useDraft, useStores } from '../../context/StoresContext';
 import { isComposing } from '../../domain/draft/draftReducer';
+import { collapseSelection } from '../../domain/selection';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useKeyboardHideListener } from '../../hooks/useKeyboardVisible';
 import { SPACING } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
 
 export function MessageInput({ isListening }) {
   const { t } = useTranslation();
-  const { dispatch } = useStores().draftStore;
+  const { dispatch, getState } = useStores().draftStore;
   const text = useDraft(draft => draft.text);
   const requestedSelection = useDraft(draft => draft.requestedSelection);
   const interimSelection = useDraft(draft =>
     isListening ? draft.selection : null,
   );
   const isReadOnly = !useDraft(isComposing);
-  const { isTiny } = useBreakpoints();
-  const variant = isTiny ? 'body' : 'message';
+  const { isMinimumHeight } = useBreakpoints();
+  const variant = isMinimumHeight ? 'body' : 'message';
+
+  useKeyboardHideListener(
+    useCallback(() => {
+      const selection = collapseSelection(getState().selection);
+      dispatch({ type: 'selectionChanged', selection });
+    }, [dispatch, getState]),
+  );
 
   return (
     <View style={styles.area}>
@@ -27,7 +37,7 @@ export function MessageInput({ isListening }) {
         variant={variant}
         aria-label={t('compose.message')}
         placeholder={t(
-          isTiny ? 'dictation.placeholder' : 'compose.placeholder',
+          isMinimumHeight ? 'dictation.placeholder' : 'compose.placeholder',
         )}
         value={text}
         selection={requestedSelection}

@@ -86,14 +86,15 @@ function EditButton({ isCompact, ...buttonProps }) {
         hitSlop={CAPTION_HIT_SLOP}
         style={styles.editButton}
       />
-      <AppText
-        aria-hidden
-        variant="control"
-        color="onSurfaceVariant"
-        style={styles.caption}
-      >
-        {buttonProps.label}
-      </AppText>
+      <View aria-hidden style={styles.inert}>
+        <AppText
+          variant="control"
+          color="onSurfaceVariant"
+          style={styles.caption}
+        >
+          {buttonProps.label}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
   caption: {
     marginTop: SPACING.xs,
     textAlign: 'center',
-    pointerEvents: 'none',
   },
+  // Taps pass through the caption to its button's hit slop.
+  inert: { pointerEvents: 'none' },
 });

@@ -16,7 +16,8 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useTheme } from '../../context/ThemeContext';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme/metrics';
-import { DecryptError, DecryptResult } from './DecryptResult';
+import { DecryptError } from './DecryptError';
+import { DecryptResult } from './DecryptResult';
 import { useDecryption } from './useDecryption';
 
 export function DecryptForm({ keys }) {

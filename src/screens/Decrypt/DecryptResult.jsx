@@ -1,20 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
 import { SectionLabel } from '../../components/SectionLabel';
 import { UserText } from '../../components/UserText';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import {
-  MAX_DECRYPT_INPUT_LENGTH,
-  MAX_DECRYPT_MESSAGE_COUNT,
-} from '../../domain/limits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/metrics';
 
@@ -47,27 +41,6 @@ export function DecryptResult({ plaintext, keyLabel }) {
         onPress={copyPlaintext}
       />
     </Card>
-  );
-}
-
-export function DecryptError({ errorCode, onChooseKey }) {
-  const { t } = useTranslation();
-  const isKeyError = errorCode === 'wrong-key' || errorCode === 'key-unusable';
-  return (
-    <Notice
-      title={t(`decryptErrors.${errorCode}.title`)}
-      body={t(`decryptErrors.${errorCode}.body`, {
-        maxLength: MAX_DECRYPT_INPUT_LENGTH,
-        maxCount: MAX_DECRYPT_MESSAGE_COUNT,
-      })}
-      action={
-        isKeyError && {
-          label: t('keys.choose'),
-          icon: KeyRound,
-          onPress: onChooseKey,
-        }
-      }
-    />
   );
 }
 

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { decryptPayload, extractPayloads } from '../../domain/encryption';
@@ -11,7 +11,7 @@ import {
 /** `plaintexts` has one entry per message: null where decryption failed. */
 const NO_OUTCOME = { isDecrypting: false, errorCode: null, plaintexts: [] };
 
-/** The Decrypt screen's state. It exists only while the screen is focused. */
+/** The Decrypt screen's state. Leaving the tab clears it. */
 export function useDecryption() {
   const { clipboard, crypto } = useServices();
   const { keyStore } = useStores();
@@ -38,7 +38,15 @@ export function useDecryption() {
     [replaceOutcome],
   );
 
-  useFocusEffect(useCallback(() => () => changeInput(''), [changeInput]));
+  // Not the screen's focus, which the key editor also takes.
+  const isTabActive = useNavigationState(
+    ({ routes, index }) => routes[index].name === 'Decrypt',
+  );
+  useEffect(() => {
+    if (!isTabActive) {
+      changeInput('');
+    }
+  }, [isTabActive, changeInput]);
 
   async function pasteInput() {
     const isStale = replaceOutcome();

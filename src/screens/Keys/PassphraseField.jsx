@@ -9,7 +9,7 @@ export function PassphraseField({ isRevealed, onToggleReveal, ...fieldProps }) {
   const { t } = useTranslation();
   const revealButton = onToggleReveal && (
     <IconButton
-      isToggle
+      ignoresDoubleTap
       label={t(isRevealed ? 'keys.hide' : 'keys.show')}
       icon={isRevealed ? EyeOff : Eye}
       onPress={onToggleReveal}

@@ -1,5 +1,5 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SearchField } from '../../components/dictation/SearchField';
@@ -7,15 +7,18 @@ import { RecordList } from '../../components/records/RecordList';
 import { Screen } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
 import { searchPhrases } from '../../domain/phraseSearch';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { PhraseSummary } from './PhraseSummary';
+
+// Mounting a screenful of rows takes several frames, so it waits for a pause.
+const SEARCH_DELAY_MS = 200;
 
 export default function PhrasesScreen() {
   const { t } = useTranslation();
   const { phraseStore } = useStores();
   const hasPhrases = useStore(phraseStore, state => state.records.length > 0);
   const [query, setQuery] = useState('');
-  // The list renders after the keystroke and yields to the next one.
-  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
 
   useEffect(() => {
     phraseStore.loadRecords();
@@ -30,7 +33,7 @@ export default function PhrasesScreen() {
           onChangeText={setQuery}
         />
       )}
-      <PhraseList query={deferredQuery} />
+      <PhraseList query={debouncedQuery} />
     </Screen>
   );
 }

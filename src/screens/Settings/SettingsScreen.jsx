@@ -21,7 +21,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { StorageErrorNotice } from '../../components/StorageErrorNotice';
 import { useRecognitionLocale, useStores } from '../../context/StoresContext';
 import { ENDINGS } from '../../domain/endings';
-import { describeLocale } from '../../domain/locales';
+import { describeLocale } from '../../domain/localeDescription';
 import { APPEARANCES } from '../../domain/settings';
 import { SPACING } from '../../theme/metrics';
 import { ChoiceSetting, SwitchSetting } from './SettingRows';

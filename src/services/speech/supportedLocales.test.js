@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { localizeModule } from '../../../test/native/localizeModule';
 import { voiceModule } from '../../../test/native/voiceModule';
 import {
   createObservedService,
@@ -18,6 +20,17 @@ test('resolves to unique hyphenated tags in device order', async () => {
     'es-419',
   ]);
   expect(await queryLocales()).toEqual(['pt-BR', 'cmn-Hans-CN', 'es-419']);
+});
+
+test('adds an omitted phone language on Android only', async () => {
+  localizeModule.getLocales.mockReturnValue([
+    { languageTag: 'ar-EG' },
+    { languageTag: 'en-EG' },
+  ]);
+  voiceModule.getSupportedLocales.mockResolvedValue(['en-US']);
+  expect(await queryLocales()).toEqual(
+    Platform.select({ android: ['en-US', 'ar-EG'], ios: ['en-US'] }),
+  );
 });
 
 test('resolves to an empty list when the device reports none', async () => {

@@ -1,3 +1,4 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import { Divider } from '../../../components/Divider';
 import { Overlay } from '../../../components/overlays/Overlay';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useDraft, useStores } from '../../../context/StoresContext';
-import { canUndo } from '../../../domain/draft/draftReducer';
+import { canRedo, canUndo } from '../../../domain/draft/draftReducer';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SPACING } from '../../../theme/metrics';
 import { useWordSelection } from './useWordSelection';
@@ -34,23 +35,34 @@ function FixWordsSheet({ onClose }) {
   const { t } = useTranslation();
   const { isVeryShort } = useBreakpoints();
   const isUndoEnabled = useDraft(canUndo);
+  const isRedoEnabled = useDraft(canRedo);
   const wordSelection = useWordSelection();
-  const { text, words, selection, selectWord, dictation, undoEdit } =
+  const { text, words, selection, selectWord, dictation, undoEdit, redoEdit } =
     wordSelection;
 
-  const undoButton = (
-    <IconButton
-      label={t('compose.undo')}
-      icon={Undo2}
-      variant="outlined"
-      disabled={!isUndoEnabled}
-      onPress={undoEdit}
-    />
+  const historyButtons = (
+    <>
+      {isRedoEnabled && (
+        <IconButton
+          label={t('compose.redo')}
+          icon={Redo2}
+          variant="tonal"
+          onPress={redoEdit}
+        />
+      )}
+      <IconButton
+        label={t('compose.undo')}
+        icon={Undo2}
+        variant="outlined"
+        disabled={!isUndoEnabled}
+        onPress={undoEdit}
+      />
+    </>
   );
   return (
     <Sheet
       title={t('fixWords.title')}
-      headerAction={undoButton}
+      headerAction={historyButtons}
       onClose={onClose}
       onMagicTap={selection ? dictation.toggleListening : undefined}
     >

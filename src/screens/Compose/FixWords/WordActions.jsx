@@ -16,9 +16,9 @@ import { useStyles } from '../../../context/ThemeContext';
 import { getScriptMarks } from '../../../domain/scriptMarks';
 import { truncateStart } from '../../../domain/text';
 import {
-  appendComma,
-  appendLineBreak,
-  appendPeriod,
+  toggleComma,
+  toggleLineBreak,
+  togglePeriod,
   deleteWords,
   toggleInitialCapital,
 } from '../../../domain/wordEdits';
@@ -35,12 +35,12 @@ const EDIT_BUTTONS = [
     icon: CaseSensitive,
     edit: toggleInitialCapital,
   },
-  { labelKey: 'fixWords.addComma', markName: 'comma', edit: appendComma },
-  { labelKey: 'fixWords.addPeriod', markName: 'period', edit: appendPeriod },
+  { labelKey: 'fixWords.addComma', markName: 'comma', edit: toggleComma },
+  { labelKey: 'fixWords.addPeriod', markName: 'period', edit: togglePeriod },
   {
     labelKey: 'fixWords.addLineBreak',
     icon: CornerDownLeft,
-    edit: appendLineBreak,
+    edit: toggleLineBreak,
   },
 ];
 
@@ -54,10 +54,11 @@ export function WordActions({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isNarrow, isTiny } = useBreakpoints();
+  const { isNarrow, isMinimumHeight } = useBreakpoints();
   const { isListening, toggleListening } = dictation;
   const marks = getScriptMarks({
     text: text.slice(0, selection?.end),
+    word: selection ? text.slice(selection.start, selection.end) : '',
     locale: useRecognitionLocale(),
   });
   const SelectMoreButton = isNarrow ? IconButton : Chip;
@@ -79,7 +80,7 @@ export function WordActions({
           {EDIT_BUTTONS.map(({ labelKey, icon, markName, edit }) => (
             <IconButton
               key={labelKey}
-              isToggle
+              ignoresDoubleTap
               icon={icon}
               text={marks[markName] ?? ''}
               label={t(labelKey)}
@@ -102,7 +103,7 @@ export function WordActions({
         />
         <Button
           label={t(isListening ? 'dictation.stop' : 'fixWords.sayAgain')}
-          text={isTiny ? '' : undefined}
+          text={isMinimumHeight ? '' : undefined}
           icon={isListening ? Square : Mic}
           iconProps={{ isFilled: isListening }}
           variant={isListening ? 'danger' : 'primary'}

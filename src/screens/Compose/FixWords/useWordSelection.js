@@ -66,6 +66,12 @@ export function useWordSelection() {
     [getState],
   );
 
+  function restoreStep(type) {
+    dispatch({ type });
+    setSelectedRange(null);
+    dictation.dismissError();
+  }
+
   return {
     text,
     words,
@@ -80,10 +86,7 @@ export function useWordSelection() {
       dispatch({ type: 'textEdited', text: result.text });
       setSelectedRange(result.selection);
     },
-    undoEdit() {
-      dispatch({ type: 'undoRequested' });
-      setSelectedRange(null);
-      dictation.dismissError();
-    },
+    undoEdit: () => restoreStep('undoRequested'),
+    redoEdit: () => restoreStep('redoRequested'),
   };
 }

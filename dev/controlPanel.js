@@ -2,7 +2,7 @@ function connectControls(form, { speech, messenger, location, clipboard }) {
   const controls = form.elements;
 
   function applyControls() {
-    speech.heardText = controls.heardText.value.trim();
+    speech.transcript = controls.transcript.value.trim();
     speech.errorCode = controls.speechError.value;
     location.result = controls.locationResult.value;
     messenger.setInstalled(controls.isInstalled.checked);
@@ -20,15 +20,16 @@ function connectControls(form, { speech, messenger, location, clipboard }) {
 }
 
 /** Shows the app in a phone-sized frame beside the controls of its fakes. */
-export function showWorkbench() {
+export function showControlPanel() {
   const root = document.getElementById('root');
-  root.append(document.getElementById('workbench').content);
+  root.append(document.getElementById('control-panel').content);
 
   window.addEventListener('servicescreated', ({ detail: services }) => {
     window.fakeServices = services;
     connectControls(root.querySelector('form'), services);
   });
-  // In the frame's narrow window, the same URL shows the app alone.
+  // The narrow frame shows the app alone. `frame` only makes the URL differ,
+  // because browsers refuse to nest a page in itself.
   root.querySelector('iframe').src =
     `${window.location.pathname}?frame&${window.location.search.slice(1)}`;
 }
