@@ -22,10 +22,12 @@ export function Notice({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isVeryNarrow } = useBreakpoints();
+  const { isVeryNarrow, isMinimumHeight } = useBreakpoints();
   const { background, foreground } = TONES[tone];
   useAnnouncement(`${title}\n${body}`);
 
+  // With little height, the button precedes the body to stay in view.
+  const bodyText = <AppText variant="secondary">{body}</AppText>;
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.row}>
@@ -38,10 +40,11 @@ export function Notice({
           >
             {title}
           </AppText>
-          <AppText variant="secondary">{body}</AppText>
+          {!isMinimumHeight && bodyText}
         </View>
       </View>
       {action && <Button {...action} variant="outlined" shape="small" />}
+      {isMinimumHeight && bodyText}
       {onDismiss && (
         <IconButton
           label={t('common.dismiss')}

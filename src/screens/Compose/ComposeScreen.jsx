@@ -15,12 +15,14 @@ import { MessageCard } from './MessageCard';
 import { MicrophoneRow } from './MicrophoneRow';
 import { SendRow } from './SendRow';
 import { SendOverlay } from './SendSteps/SendOverlay';
+import { useDictationScroll } from './useDictationScroll';
 import { useDraftDictation } from './useDraftDictation';
 
 export default function ComposeScreen() {
   const { draftStore, dictationStore } = useStores();
   const keyId = useDraft(draft => draft.keyId);
   const dictation = useDraftDictation();
+  const scrollRef = useDictationScroll(dictation);
   const isKeyboardVisible = useKeyboardVisible();
   const { isShort, isVeryShort, isVeryNarrow } = useBreakpoints();
   const [sheetName, setSheetName] = useState(null);
@@ -53,6 +55,7 @@ export default function ComposeScreen() {
       onMagicTap={dictation.toggleListening}
     >
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
     minHeight: 2 * TYPOGRAPHY.message.lineHeight,
-    marginVertical: SPACING.sm,
+    marginHorizontal: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
-  text: { paddingHorizontal: SPACING.lg, paddingVertical: 0 },
+  text: { paddingHorizontal: SPACING.md, paddingVertical: 0 },
 });

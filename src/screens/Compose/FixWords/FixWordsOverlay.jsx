@@ -1,7 +1,7 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/Button';
 import { SpeechErrorNotice } from '../../../components/dictation/SpeechErrorNotice';
@@ -15,6 +15,8 @@ import { SPACING } from '../../../theme/metrics';
 import { useWordSelection } from './useWordSelection';
 import { WordActions } from './WordActions';
 import { WordList } from './WordList';
+
+const MAX_ERROR_HEIGHT_RATIO = 0.35;
 
 export function FixWordsOverlay({ isVisible, onClose }) {
   const { dictationStore } = useStores();
@@ -34,6 +36,7 @@ export function FixWordsOverlay({ isVisible, onClose }) {
 function FixWordsSheet({ onClose }) {
   const { t } = useTranslation();
   const { isVeryShort } = useBreakpoints();
+  const { height } = useWindowDimensions();
   const isUndoEnabled = useDraft(canUndo);
   const isRedoEnabled = useDraft(canRedo);
   const wordSelection = useWordSelection();
@@ -68,7 +71,10 @@ function FixWordsSheet({ onClose }) {
     >
       {dictation.errorCode && (
         <ScrollView
-          style={styles.errorArea}
+          style={[
+            styles.errorArea,
+            { maxHeight: height * MAX_ERROR_HEIGHT_RATIO },
+          ]}
           contentContainerStyle={styles.inset}
         >
           <SpeechErrorNotice dictation={dictation} />
@@ -97,5 +103,5 @@ function FixWordsSheet({ onClose }) {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.lg },
-  errorArea: { flexGrow: 0, flexShrink: 0, maxHeight: 200 },
+  errorArea: { flexGrow: 0, flexShrink: 0 },
 });
