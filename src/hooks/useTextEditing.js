@@ -8,10 +8,12 @@ import { useKeyboardHideListener } from './useKeyboardVisible';
 /**
  * Tracks a controlled input's selection, so that `applyEdit(edit)` can change
  * the text at the cursor. `edit` maps `{ text, selection }` to the same.
+ * `contentBeforeDeletion` is what the latest run of deletions started from.
  */
 export function useTextEditing(value, onChangeText) {
   const content = useRef({ text: value, selection: null });
   const [requestedSelection, setRequestedSelection] = useState(undefined);
+  const [contentBeforeDeletion, setContentBeforeDeletion] = useState(null);
   useLayoutEffect(() => {
     content.current.text = value;
   }, [value]);
@@ -23,10 +25,14 @@ export function useTextEditing(value, onChangeText) {
   );
 
   const applyEdit = useCallback(
-    edit => {
-      const result = edit(content.current);
+    (edit, { isDeletion = false } = {}) => {
+      const previousContent = content.current;
+      const result = edit(previousContent);
+      setContentBeforeDeletion(savedContent =>
+        isDeletion ? (savedContent ?? previousContent) : null,
+      );
       content.current = { text: result.text, selection: result.selection };
-      setRequestedSelection(result.selection);
+      setRequestedSelection(result.selection ?? undefined);
       onChangeText(result.text);
     },
     [onChangeText],
@@ -39,12 +45,14 @@ export function useTextEditing(value, onChangeText) {
 
   return {
     applyEdit,
+    contentBeforeDeletion,
     getSelection: () => content.current.selection,
     inputProps: {
       value,
       selection: requestedSelection,
       onSelectionChange: event => recordSelection(event.nativeEvent.selection),
       onChangeText(text) {
+        setContentBeforeDeletion(null);
         recordSelection(
           getSelectionAfterTyping({ ...content.current, requestedSelection }),
         );

@@ -140,3 +140,13 @@ test('a search keeps the words from before a pause in one dictation', async () =
   act(() => speech.emitFinal('late'));
   expect(getField('Search phrases')).toHaveDisplayValue('running late');
 });
+
+test('Undo in a field restores a run of deleted words', async () => {
+  const { speech } = await renderEditor();
+  await dictateIntoField(speech, TITLE_FIELD, 'order ready');
+  await pressButton('Delete word');
+  await pressButton('Delete word');
+  expect(getField(TITLE_FIELD)).toHaveDisplayValue('');
+  await pressButton('Undo');
+  expect(getField(TITLE_FIELD)).toHaveDisplayValue('order ready');
+});

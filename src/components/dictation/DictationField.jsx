@@ -29,10 +29,8 @@ export function DictationField({
   const { t } = useTranslation();
   const { isVeryNarrow } = useBreakpoints();
   const { label, multiline } = fieldProps;
-  const { inputProps, getSelection, applyEdit } = useTextEditing(
-    value,
-    onChangeText,
-  );
+  const { inputProps, getSelection, applyEdit, contentBeforeDeletion } =
+    useTextEditing(value, onChangeText);
   const dictation = useDictation({
     appliesReplacements,
     onTranscript: result =>
@@ -55,6 +53,7 @@ export function DictationField({
       isListening={isListening}
       editAction={editAction}
       applyEdit={applyEdit}
+      contentBeforeDeletion={contentBeforeDeletion}
       toggleListening={toggleListening}
     />
   );

@@ -1,4 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ export const FieldActions = memo(function FieldActions({
   isListening,
   editAction,
   applyEdit,
+  contentBeforeDeletion,
   toggleListening,
 }) {
   const { t } = useTranslation();
@@ -26,18 +28,33 @@ export const FieldActions = memo(function FieldActions({
         <Chip
           ignoresDoubleTap
           label={editAction.label}
-          text={isNarrow ? editAction.shortText : undefined}
+          text={
+            isNarrow || contentBeforeDeletion ? editAction.shortText : undefined
+          }
           icon={editAction.icon}
           onPress={() => applyEdit(editAction.edit)}
           style={styles.editAction}
         />
       )}
-      {hasText && !isListening && (
+      {contentBeforeDeletion && !isListening && (
+        <IconButton
+          label={t('compose.undo')}
+          accessibilityHint={fieldLabel}
+          icon={Undo2}
+          onPress={() => applyEdit(() => contentBeforeDeletion)}
+        />
+      )}
+      {(hasText || contentBeforeDeletion) && !isListening && (
         <IconButton
           label={t(isSearch ? 'common.clear' : 'common.deleteWord')}
           accessibilityHint={fieldLabel}
           icon={isSearch ? X : Delete}
-          onPress={() => applyEdit(isSearch ? clearText : deletePreviousWord)}
+          disabled={!hasText}
+          onPress={() =>
+            isSearch
+              ? applyEdit(clearText)
+              : applyEdit(deletePreviousWord, { isDeletion: true })
+          }
         />
       )}
       <MicrophoneButton
