@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   small: { paddingHorizontal: SPACING.xs, borderRadius: RADIUS.field },
   chip: {
     flexShrink: 1,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.round,
   },
   circle: { borderRadius: RADIUS.round },

@@ -53,7 +53,7 @@ export function RecordList({
   );
   const renderItem = useCallback(
     ({ item, index }) => (
-      <SlidingRow index={index}>
+      <SlidingRow index={index} style={styles.row}>
         <RecordCard
           record={item}
           Content={Content}
@@ -146,11 +146,9 @@ function ListHeader({ introduction, unreadableCount }) {
 }
 
 const styles = StyleSheet.create({
-  list: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  header: { gap: SPACING.md },
+  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // Not `gap`: FlatList mounts every row when its window ends between two cells.
+  row: { marginBottom: SPACING.md },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
   addButton: { margin: SPACING.lg, marginTop: SPACING.sm },
 });

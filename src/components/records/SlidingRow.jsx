@@ -9,7 +9,7 @@ const SLIDE_DISTANCE = 64;
  * Slides a row in from its old side when its `index` changes by one.
  * LayoutAnimation would do this, but React Native disables it on Android.
  */
-export function SlidingRow({ index, children }) {
+export function SlidingRow({ index, style, children }) {
   const [translateY, animateTo] = useAnimatedNumber(0, DURATION_MS.transition);
   const previousIndex = useRef(index);
 
@@ -23,7 +23,7 @@ export function SlidingRow({ index, children }) {
   }, [index, translateY, animateTo]);
 
   return (
-    <Animated.View style={{ transform: [{ translateY }] }}>
+    <Animated.View style={[style, { transform: [{ translateY }] }]}>
       {children}
     </Animated.View>
   );

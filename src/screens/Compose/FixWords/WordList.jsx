@@ -96,12 +96,14 @@ const WordButton = memo(function WordButton({
 
 const createStyles = colors =>
   StyleSheet.create({
-    list: {
+    // No `gap`: FlatList mounts every row when its window ends between two cells.
+    list: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+    group: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
       gap: SPACING.sm,
-      paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
+      paddingVertical: SPACING.xs,
     },
-    group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     reversedGroup: { flexDirection: 'row-reverse' },
     word: {
       justifyContent: 'center',
