@@ -25,4 +25,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold Babel cache, the first render of a file transpiles React Native.
   testTimeout: 120_000,
+  // Each whole-App file retains about 200 MB. With one worker, as on two cores,
+  // the heap would otherwise reach Node's limit.
+  workerIdleMemoryLimit: '1GB',
 };
